@@ -1,0 +1,9 @@
+/** Runs a command with the process's arguments, and prints a failure as one message. */
+export async function runCommand(command: (commandArguments: string[]) => void | Promise<void>) {
+  try {
+    await command(process.argv.slice(2));
+  } catch (error) {
+    console.error(error instanceof Error ? error.message : error);
+    process.exitCode = 1;
+  }
+}
