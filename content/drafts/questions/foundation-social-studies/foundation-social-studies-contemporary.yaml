@@ -67,6 +67,8 @@
     - '政府が経済を支配していた{財閥|ざいばつ}を解体し、その株式を売り出した。'
   correctChoice: '政府が地主の土地を買い上げ、耕していた農民に安く売った。'
   explanation: '自作地は自分で所有して耕す土地、小作地は地主から借りて耕す土地です。戦後、GHQ（連合国軍総司令部）の指示で行われた**農地改革**では、政府が地主の小作地を買い上げて小作人に安く売ったため、自作地が大きく増えました。税を現金で納めさせたのは、明治時代の{地租|ちそ}改正です。'
+  imageFile: foundation-social-studies-contemporary-006.svg
+  imageAlt: '農地の割合の帯グラフ。1940年は自作地54%、小作地46%で、1950年は自作地88%、小作地12%'
 
 - id: foundation-social-studies-contemporary-007
   format: exam
