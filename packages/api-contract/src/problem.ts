@@ -10,8 +10,7 @@ export type ProblemCode =
   | 'not_found'
   | 'body_too_large'
   | 'rate_limited'
-  | 'unavailable'
-  | 'internal_error';
+  | 'unavailable';
 
 /** An `application/problem+json` body (RFC 9457). `code` is stable; `detail` is for developers. */
 export const problemSchema = z.object({

@@ -1,0 +1,39 @@
+import type { FastifyInstance } from 'fastify';
+
+import { createRateLimitError, ProblemError } from '../http/problems';
+import type { RouteContext } from '../http/types';
+import { hashRandomSecret } from './secrets';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    userId: string;
+    tokenHash: string;
+  }
+}
+
+/** Makes each route of `scope` require a bearer token and count against its user's rate limit. */
+export function requireUser(scope: FastifyInstance, { repositories, config }: RouteContext): void {
+  const checkRateLimit = scope.createRateLimit({
+    max: config.userRequestsPerMinute,
+    keyGenerator: (request) => request.userId,
+  });
+
+  scope.decorateRequest('userId', '');
+  scope.decorateRequest('tokenHash', '');
+  scope.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ bearer: [] }] };
+  });
+  scope.addHook('onRequest', async (request) => {
+    const [, token = ''] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+    request.tokenHash = hashRandomSecret(token);
+    const userId = token && (await repositories.auth.findUserIdByToken(request.tokenHash));
+    if (!userId)
+      throw new ProblemError(401, 'invalid_token', 'authorization must hold a valid bearer token');
+    request.userId = userId;
+
+    const limit = await checkRateLimit(request);
+    if (!limit.isAllowed && limit.isExceeded) {
+      throw createRateLimitError(`${limit.max} requests a minute`, limit.ttl);
+    }
+  });
+}

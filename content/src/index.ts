@@ -1,0 +1,3 @@
+export { runCommand } from './commands/runCommand';
+export { importBank } from './importBank';
+export { loadContentSource } from './loadContentSource';
