@@ -7,3 +7,4 @@ export { connectClient, connectDatabase, migrateDatabase } from './database/conn
 export { INSERT_ATTEMPTS_SQL } from './progress/queries';
 export type { ProgressRepository, Sequenced } from './progress/repository';
 export { createPostgresRepositories, type Repositories } from './repositories';
+export { ProblemError } from './http/problems';

@@ -23,7 +23,8 @@ export function requireUser(scope: FastifyInstance, { repositories, config }: Ro
   scope.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, security: [{ bearer: [] }] };
   });
-  scope.addHook('onRequest', async (request) => {
+  // After the per-address limit, and before the body is read.
+  scope.addHook('preParsing', async (request) => {
     const [, token = ''] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
     request.tokenHash = hashRandomSecret(token);
     const userId = token && (await repositories.auth.findUserIdByToken(request.tokenHash));

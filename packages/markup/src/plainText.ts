@@ -62,31 +62,37 @@ export function convertTexToText(tex: string): string {
     .replaceAll('^°', '°');
 }
 
-/** Which part of a ruby annotation stands in plain text. */
-type RubyPart = 'text' | 'reading';
+/** A run of plain text. Only a ruby annotation has a `reading`. */
+export type TextSegment = { text: string; reading?: string };
 
-export function convertInlinesToText(inlines: Inline[], rubyPart: RubyPart = 'text'): string {
-  return inlines
-    .map((inline) => {
-      if (inline.type === 'ruby') return inline[rubyPart];
-      if (inline.type === 'formula') return convertTexToText(inline.text);
-      if (inline.type === 'blank') return `［${inline.text || '　'}］`;
-      return inline.text;
-    })
+const SEPARATOR: TextSegment = { text: ' ' };
+
+function convertInlineToSegment(inline: Inline): TextSegment {
+  if (inline.type === 'formula') return { text: convertTexToText(inline.text) };
+  if (inline.type === 'blank') return { text: `［${inline.text || '　'}］` };
+  return inline;
+}
+
+function convertBlockToSegments(block: LeafBlock): TextSegment[] {
+  if (block.type === 'formula') return [SEPARATOR, { text: convertTexToText(block.text) }];
+  if (block.type === 'code') return [SEPARATOR, { text: block.text }];
+  if (block.type === 'image') return [SEPARATOR, { text: block.alt }];
+  return listInlineRuns(block).flatMap((inlines) => [
+    SEPARATOR,
+    ...inlines.map(convertInlineToSegment),
+  ]);
+}
+
+export function listTextSegments(source: string): TextSegment[] {
+  return listLeafBlocks(source).flatMap(convertBlockToSegments).slice(1);
+}
+
+export function convertInlinesToText(inlines: Inline[]): string {
+  return inlines.map((inline) => convertInlineToSegment(inline).text).join('');
+}
+
+export function convertMarkupToText(source: string): string {
+  return listTextSegments(source)
+    .map(({ text }) => text)
     .join('');
-}
-
-function convertBlockToText(block: LeafBlock, rubyPart: RubyPart): string {
-  if (block.type === 'formula') return convertTexToText(block.text);
-  if (block.type === 'code') return block.text;
-  if (block.type === 'image') return block.alt;
-  return listInlineRuns(block)
-    .map((inlines) => convertInlinesToText(inlines, rubyPart))
-    .join(' ');
-}
-
-export function convertMarkupToText(source: string, rubyPart: RubyPart = 'text'): string {
-  return listLeafBlocks(source)
-    .map((block) => convertBlockToText(block, rubyPart))
-    .join(' ');
 }

@@ -1,0 +1,1 @@
+export { SubjectSelectionScreen as default } from '@/screens/selection/SubjectSelectionScreen';

@@ -1,0 +1,1 @@
+export { MockExamScreen as default } from '@/screens/mock/MockExamScreen';

@@ -1,0 +1,1 @@
+export { ExamPracticeScreen as default } from '@/screens/subject/ExamPracticeScreen';

@@ -1,0 +1,1 @@
+export { QuizSetupScreen as default } from '@/screens/topic/QuizSetupScreen';

@@ -1,0 +1,16 @@
+export { Button, type ButtonProps, IconButton } from './Button';
+export { Chips, type SelectProps } from './Chips';
+export { Icon, IconTile } from './Icon';
+export { getSubjectIcon, type IconName } from './icons';
+export { Card, Column, Divided, Row } from './Layout';
+export { MenuRow, SwitchRow } from './MenuRow';
+export { BarMeter, RingMeter } from './Meter';
+export { type Metric, Metrics } from './Metrics';
+export { Notice, OutcomeNotice } from './Notice';
+export { Screen, ScrollBody, TopBar } from './Screen';
+export { ConfirmSheet, Sheet } from './Sheet';
+export { Tag } from './Tag';
+export { Heading, Text } from './Text';
+export { SearchField, TextField, type TextFieldProps } from './TextField';
+export { useToast } from './Toast';
+export { Touchable } from './Touchable';

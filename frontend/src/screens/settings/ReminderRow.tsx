@@ -1,0 +1,69 @@
+import { useMutation } from '@tanstack/react-query';
+import { openSettings } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Divided, OutcomeNotice, useToast } from '@/components/ui';
+import { usePreference, useStores } from '@/store/StoresContext';
+
+import { OptionRow } from './OptionRow';
+
+const REMINDER_HOURS = [7, 9, 12, 15, 18, 20, 21, 22];
+
+export function ReminderRow() {
+  const { t } = useTranslation();
+  const { preferences, services } = useStores();
+  const showToast = useToast();
+
+  /** Permission is asked for only when the reminder is turned on. */
+  async function setReminder(hour: number | null) {
+    const { reminders } = services;
+    if (hour === null) {
+      await reminders.cancelDaily();
+    } else {
+      if (!(await reminders.requestPermission(t('reminder.title')))) return 'refused';
+      await reminders.scheduleDaily({
+        hour,
+        title: t('study.todayTitle'),
+        body: t('reminder.body'),
+      });
+    }
+    preferences.update({ reminderHour: hour });
+    return 'saved';
+  }
+
+  const change = useMutation({
+    mutationFn: setReminder,
+    onError: () => showToast(t('reminder.failed')),
+  });
+
+  return (
+    <>
+      <OptionRow
+        icon="bell"
+        label={t('reminder.title')}
+        options={[
+          { value: null, label: t('reminder.off') },
+          ...REMINDER_HOURS.map((hour) => ({ value: hour, label: `${hour}:00` })),
+        ]}
+        value={usePreference('reminderHour')}
+        onChange={change.mutate}
+      />
+      {change.data === 'refused' && (
+        <Divided gap="xs">
+          <OutcomeNotice
+            icon="bell"
+            hue="amber"
+            title={t('reminder.refusedTitle')}
+            message={t('reminder.refusedMessage')}
+          />
+          <Button
+            variant="link"
+            label={t('reminder.openSettings')}
+            isCompact
+            onPress={() => void openSettings()}
+          />
+        </Divided>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Card, Column, Heading, RingMeter, Row, Text } from '@/components/ui';
+import { toDayNumber } from '@/domain/calendar';
+import type { CatalogSubject } from '@/domain/catalog';
+import { recommendQuiz } from '@/domain/recommendedQuiz';
+import { calculatePercent } from '@/domain/scores';
+import { useProgressSummary } from '@/hooks/useFocusedStore';
+import { openQuiz, useQuizLauncher, useSavedQuizzes } from '@/hooks/useQuizLauncher';
+import { useTargetSitting } from '@/hooks/useTargetSitting';
+import { usePreference, useToday } from '@/store/StoresContext';
+import { space } from '@/theme';
+
+function GoalRing({ answerCount }: { answerCount: number }) {
+  const { t } = useTranslation();
+  const goal = usePreference('dailyGoal');
+  return (
+    <Column accessible role="img" aria-label={t('study.goalLabel', { done: answerCount, goal })}>
+      <RingMeter
+        percent={calculatePercent(answerCount, goal)}
+        size={72}
+        color="sun"
+        trackColor="brandTrack"
+      >
+        <Text variant="label" color="onBrand" maxScale={1} style={styles.answerCount}>
+          {answerCount}
+        </Text>
+        <Text variant="tab" color="onBrand" maxScale={1}>
+          {t('study.goal', { goal })}
+        </Text>
+      </RingMeter>
+    </Column>
+  );
+}
+
+/** Today's ten, and the daily goal. */
+export function RecommendedQuizCard({ subjects }: { subjects: CatalogSubject[] }) {
+  const { t } = useTranslation();
+  const { answers, dailyCounts } = useProgressSummary();
+  const startQuiz = useQuizLauncher();
+  const [savedQuiz] = useSavedQuizzes('recommended');
+  const sitting = useTargetSitting();
+  const today = toDayNumber(useToday());
+  const { dueIds, newIds } = recommendQuiz({
+    subjects,
+    answers,
+    today,
+    examDay: sitting ? toDayNumber(sitting.date) : null,
+  });
+  const itemIds = [...dueIds, ...newIds];
+
+  function describeQuiz(): string {
+    if (savedQuiz)
+      return t('quiz.resumeFrom.question', {
+        position: savedQuiz.currentIndex + 1,
+        total: savedQuiz.itemIds.length,
+      });
+    if (itemIds.length === 0) return t('study.nothingDue');
+    return t('study.todayMix', { dueCount: dueIds.length, newCount: newIds.length });
+  }
+
+  function openRecommendedQuiz() {
+    if (savedQuiz) openQuiz(savedQuiz);
+    else
+      startQuiz({
+        source: 'recommended',
+        scopeId: 'today',
+        itemType: 'question',
+        itemIds,
+        isShuffled: true,
+      });
+  }
+
+  return (
+    <Card color="brand" style={styles.card}>
+      <Row>
+        <Column gap="xs" isFlexible>
+          <Heading variant="subhead" color="onBrand">
+            {t('study.todayTitle')}
+          </Heading>
+          <Text variant="detail" color="onBrand">
+            {describeQuiz()}
+          </Text>
+        </Column>
+        <GoalRing answerCount={dailyCounts.get(today) ?? 0} />
+      </Row>
+      {(savedQuiz || itemIds.length > 0) && (
+        <Button
+          variant="onBrand"
+          label={t(savedQuiz ? 'quiz.resume' : 'common.start')}
+          onPress={openRecommendedQuiz}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.xl },
+  answerCount: { marginBottom: -space.xs },
+});
