@@ -1,6 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { requireUser } from './auth/requireUser';
@@ -36,8 +36,10 @@ export async function createApp({
     routerOptions: { maxParamLength: 200 },
     trustProxy: config.trustedProxies ?? false,
     genReqId: getCorrelationId,
-    requestIdLogLabel: 'correlationId',
-    disableRequestLogging: true,
+    logController: new LogController({
+      requestIdLogLabel: 'correlationId',
+      disableRequestLogging: true,
+    }),
     logger: { level: config.logLevel, stream: logStream },
     frameworkErrors: sendProblem,
   });

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { createRequire } from 'node:module';
 
+export const ENVIRONMENT_FILE = fileURLToPath(new URL('../../.env', import.meta.url));
 export const DATA_DIRECTORY = fileURLToPath(new URL('../data', import.meta.url));
 export const DRAFTS_DIRECTORY = fileURLToPath(new URL('../drafts', import.meta.url));
 export const CACHE_DIRECTORY = fileURLToPath(new URL('../.cache', import.meta.url));

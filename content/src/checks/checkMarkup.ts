@@ -5,7 +5,7 @@ import { type Font, openSync } from 'fontkit';
 import { FONT_FILE } from '../paths';
 
 /** Characters that the bundled font lacks and the system font draws instead. */
-const FONT_EXCEPTIONS = new Set('鄧蔣圳蹠辮逍⇌⎿');
+const FONT_EXCEPTIONS = new Set('鄧蔣圳蹠辮逍褶⇌⎿');
 /** An inline formula cannot wrap; this is the width of a stem on a 320 pt screen. */
 const MAX_INLINE_FORMULA_EM = 15;
 

@@ -1,34 +1,10 @@
 import { useLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
 import { type ReactNode, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { usePreference } from '@/store/StoresContext';
 
-import en from './locales/en.json';
-import ja from './locales/ja.json';
-
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    resources: { translation: typeof ja };
-  }
-}
-
-const resources: Record<string, { translation: typeof ja }> = {
-  ja: { translation: ja },
-  en: { translation: en },
-};
-
-function createTranslator(language: string) {
-  const translator = createInstance({
-    lng: language,
-    resources,
-    initAsync: false,
-    interpolation: { escapeValue: false },
-  });
-  void translator.init();
-  return translator;
-}
+import { createTranslator, resources } from './translator';
 
 export function LanguageProvider({ children }: { children: ReactNode }) {
   const preference = usePreference('language');

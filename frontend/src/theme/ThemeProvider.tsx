@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { createContext, type ReactNode, useEffect, useMemo } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { useRequiredContext } from '@/lib/useRequiredContext';
 import { usePreference } from '@/store/StoresContext';
@@ -16,9 +16,21 @@ type Theme = {
   colors: Colors;
   /** The system's text size times the app's own setting. */
   fontScale: number;
+  /** Reanimated follows this setting by itself; other animations check it. */
+  isMotionReduced: boolean;
 };
 
 const ThemeContext = createContext<Theme | null>(null);
+
+function useIsMotionReduced(): boolean {
+  const [isReduced, setIsReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
+    return () => subscription.remove();
+  }, []);
+  return isReduced;
+}
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const preference = usePreference('theme');
@@ -27,7 +39,11 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const colors = scheme === 'dark' ? darkColors : lightColors;
   const textSizeScale = TEXT_SIZE_SCALES[usePreference('textSize')];
   const fontScale = Math.min(useWindowDimensions().fontScale * textSizeScale, MAX_FONT_SCALE);
-  const theme = useMemo(() => ({ scheme, colors, fontScale }), [scheme, colors, fontScale]);
+  const isMotionReduced = useIsMotionReduced();
+  const theme = useMemo(
+    () => ({ scheme, colors, fontScale, isMotionReduced }),
+    [scheme, colors, fontScale, isMotionReduced],
+  );
 
   useEffect(() => {
     void setBackgroundColorAsync(colors.background);

@@ -5,7 +5,7 @@ import { Row, Text } from '@/components/ui';
 import { type ColorName, MIN_TARGET_SIZE, useTheme } from '@/theme';
 
 const BAR_HEIGHT = 14;
-const NAME_WIDTH = 100;
+const NAME_WIDTH = 114;
 
 type ChartBarProps = { name: string; percent: number; valueLabel: string; color: ColorName };
 
@@ -39,7 +39,7 @@ export function ChartBar({ name, percent, valueLabel, color }: ChartBarProps) {
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TARGET_SIZE, alignContent: 'center', rowGap: 0 },
-  measure: { flexGrow: 1, flexBasis: 135 },
+  measure: { flexGrow: 1, flexBasis: 124 },
   bar: { flex: 1, borderRadius: BAR_HEIGHT / 2, overflow: 'hidden' },
   value: { textAlign: 'right' },
 });

@@ -5,7 +5,6 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, {
   clamp,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -23,7 +22,7 @@ export function FigureViewer({ uri, alt, onClose }: FigureViewerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
-  const animationType = useReducedMotion() ? 'none' : 'fade';
+  const animationType = useTheme().isMotionReduced ? 'none' : 'fade';
   const zoom = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
 

@@ -15,21 +15,15 @@ export type SelectProps<Value> = {
 };
 
 type ChipsProps<Value> = SelectProps<Value> & {
-  /** `fill` shares the width, `wrap` flows onto more lines, and `scroll` runs off the screen's edge. */
-  layout?: 'fill' | 'wrap' | 'scroll';
+  /** Runs off the screen's edge instead of sharing the width. */
+  isScrolling?: boolean;
 };
 
 /** A single choice among pills. */
-export function Chips<Value>({
-  label,
-  options,
-  value,
-  onChange,
-  layout = 'fill',
-}: ChipsProps<Value>) {
+export function Chips<Value>({ label, options, value, onChange, isScrolling }: ChipsProps<Value>) {
   const { colors } = useTheme();
   const group = (
-    <Row role="radiogroup" aria-label={label} isWrapping={layout !== 'scroll'}>
+    <Row role="radiogroup" aria-label={label} isWrapping={!isScrolling}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -42,7 +36,7 @@ export function Chips<Value>({
             onPress={() => onChange(option.value)}
             style={[
               styles.chip,
-              layout === 'fill' && styles.filling,
+              !isScrolling && [styles.filling, options.length === 2 && styles.half],
               { backgroundColor: isSelected ? colors.accent : colors.card },
             ]}
           >
@@ -54,7 +48,7 @@ export function Chips<Value>({
       })}
     </Row>
   );
-  if (layout !== 'scroll') return group;
+  if (!isScrolling) return group;
 
   return (
     <ScrollView
@@ -79,6 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   filling: { flexGrow: 1, paddingHorizontal: space.md },
+  half: { minWidth: '48%' },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_GUTTER },
   scrollContent: { paddingHorizontal: SCREEN_GUTTER },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Switch } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { type Hue, useTheme } from '@/theme';
+import { durationMs, type Hue, radius, useTheme } from '@/theme';
 
 import { Icon, IconTile } from './Icon';
 import type { IconName } from './icons';
@@ -78,20 +79,42 @@ export function MenuRow({
 
 type SwitchRowProps = RowContentProps & { isOn: boolean; onChange: (isOn: boolean) => void };
 
+const SWITCH = { width: 50, padding: 3, thumbSize: 24 };
+const THUMB_TRAVEL = SWITCH.width - 2 * SWITCH.padding - SWITCH.thumbSize;
+
+/** The whole row is the switch, for a thumb and for a screen reader. */
 export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps) {
   const { colors } = useTheme();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: durationMs.short }) },
+    ],
+  }));
   return (
-    <Divided>
-      <RowContent {...content}>
-        <Switch
-          aria-label={content.title}
-          value={isOn}
-          onValueChange={onChange}
-          hitSlop={12}
-          thumbColor={colors.onBrand}
-          trackColor={{ false: colors.inputBorder, true: colors.brand }}
-        />
-      </RowContent>
-    </Divided>
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      label={content.title}
+      accessibilityHint={content.detail}
+      isSelection
+      onPress={() => onChange(!isOn)}
+    >
+      <Divided>
+        <RowContent {...content}>
+          <View
+            style={[styles.track, { backgroundColor: isOn ? colors.brand : colors.inputBorder }]}
+          >
+            <Animated.View
+              style={[styles.thumb, { backgroundColor: colors.onBrand }, thumbStyle]}
+            />
+          </View>
+        </RowContent>
+      </Divided>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  track: { width: SWITCH.width, padding: SWITCH.padding, borderRadius: radius.pill },
+  thumb: { width: SWITCH.thumbSize, height: SWITCH.thumbSize, borderRadius: radius.pill },
+});

@@ -2,12 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -57,7 +52,7 @@ function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'isOpen'>) {
 export function Sheet({ isOpen, ...props }: SheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const animationType = useReducedMotion() ? 'none' : 'fade';
+  const animationType = useTheme().isMotionReduced ? 'none' : 'fade';
   return (
     <Modal
       transparent

@@ -9,7 +9,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -74,15 +74,11 @@ function ContactForm({ onSent }: { onSent: () => void }) {
     onSent();
   });
 
-  // A tap on the disabled button reaches the wrapper, and the failed validation shows the error.
+  // A view over the disabled button passes a tap to the wrapper, whose validation shows the error.
   const footer = (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={() => void submitForm()}
-      style={isEmpty && styles.blocking}
-    >
+    <Pressable accessible={false} tabIndex={-1} onPress={() => void submitForm()}>
       <Button label={t('contact.send')} isDisabled={isEmpty} onPress={() => void submitForm()} />
+      {isEmpty && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Pressable>
   );
 
@@ -154,5 +150,3 @@ export function ContactScreen() {
   const [sentCount, setSentCount] = useState(0);
   return <ContactForm key={sentCount} onSent={() => setSentCount(sentCount + 1)} />;
 }
-
-const styles = StyleSheet.create({ blocking: { pointerEvents: 'box-only' } });

@@ -31,7 +31,7 @@ export function SubjectInsights({ subjects }: { subjects: CatalogSubject[] }) {
     <>
       <Heading>{t('progress.insightsTitle')}</Heading>
       <Chips
-        layout="scroll"
+        isScrolling
         label={t('review.subjectFilter')}
         options={insights.map(({ subject: { id, name } }) => ({ value: id, label: name }))}
         value={subject.id}

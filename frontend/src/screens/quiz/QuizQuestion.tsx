@@ -1,6 +1,5 @@
 import { useDeferredValue, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { ChoiceList } from '@/components/question/ChoiceList';
 import { Explanation } from '@/components/question/Explanation';
@@ -10,7 +9,7 @@ import { Row, ScrollBody } from '@/components/ui';
 import type { ItemLocation } from '@/domain/catalog';
 import { isCurrentAnswered, orderChoices, type QuizSession } from '@/domain/quizSession';
 import type { QuestionWithPassage } from '@/hooks/useContent';
-import { space } from '@/theme';
+import { space, useTheme } from '@/theme';
 
 /** A long explanation scrolls only this far into view, so that the marked choices stay visible. */
 const MAX_EXPLANATION_VIEWPORT_SHARE = 0.55;
@@ -25,7 +24,7 @@ type QuizQuestionProps = {
 export function QuizQuestion({ session, question, location, onChoose }: QuizQuestionProps) {
   const scrollView = useRef<ScrollView>(null);
   const viewportHeight = useRef(0);
-  const animated = !useReducedMotion();
+  const animated = !useTheme().isMotionReduced;
   const isAnswered = isCurrentAnswered(session);
   // The marks on the choices are drawn first, without waiting for the explanation's layout.
   const isExplained = useDeferredValue(isAnswered);

@@ -69,7 +69,7 @@ export function ReviewScreen() {
       </Column>
       {!isEmpty && (
         <Chips
-          layout="scroll"
+          isScrolling
           label={t('review.subjectFilter')}
           options={[{ value: null, label: t('common.all') }, ...subjectOptions]}
           value={subjectId}

@@ -63,7 +63,7 @@ function WordList({ subject, allWords }: { subject: CatalogSubject; allWords: Wo
             <SearchField ref={searchField} label={t('words.search')} onChangeText={setQuery} />
           </TopBar>
           <Chips
-            layout="scroll"
+            isScrolling
             label={t('words.filter')}
             options={WORD_FILTER_NAMES.map((value) => ({
               value,
