@@ -1,5 +1,5 @@
-import { fileURLToPath } from 'node:url';
 import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
 
 export const ENVIRONMENT_FILE = fileURLToPath(new URL('../../.env', import.meta.url));
 export const DATA_DIRECTORY = fileURLToPath(new URL('../data', import.meta.url));

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { launchApp, phone, tap, tapButtons, typeText } from './phone';
 import { PASSWORD } from '../support/apiClient';
 import { createTestDevice, launchStores, recordAnswer } from '../support/testDevice';
-import { launchApp, phone, tap, tapButtons, typeText } from './phone';
 
 /** Links the account "hana15" on another phone that has answered q2. Returns the recovery code. */
 async function createAccountElsewhere(): Promise<string> {

@@ -29,12 +29,16 @@ beforeEach(async () => {
   installApp();
 });
 
-export function launchApp(initialUrl = '/'): void {
-  render(
+export function createAppElement(initialUrl: string) {
+  return (
     <AppProviders services={phone.device.services}>
       <ExpoRoot context={getMockContext(ROUTES_DIRECTORY)} location={initialUrl} />
-    </AppProviders>,
+    </AppProviders>
   );
+}
+
+export function launchApp(initialUrl = '/'): void {
+  render(createAppElement(initialUrl));
 }
 
 export async function restartApp(initialUrl?: string): Promise<void> {

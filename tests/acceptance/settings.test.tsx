@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { answerQuestions, launchApp, phone, restartApp, tap, tapButtons, typeText } from './phone';
 import { createNumberedQuestion } from '../support/fixtureBank';
 import { launchStores } from '../support/testDevice';
-import { answerQuestions, launchApp, phone, restartApp, tap, tapButtons, typeText } from './phone';
 
 const TOPIC_URL = '/topic/mathematics-factorization';
 

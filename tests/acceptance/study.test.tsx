@@ -3,9 +3,9 @@ import { delay } from 'es-toolkit';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
+import { answerQuestions, launchApp, phone, restartApp, tap, tapButtons } from './phone';
 import { createNumberedQuestion } from '../support/fixtureBank';
 import { launchStores } from '../support/testDevice';
-import { answerQuestions, launchApp, phone, restartApp, tap, tapButtons } from './phone';
 
 const TOPIC_URL = '/topic/mathematics-factorization';
 const SIX_KEYS = Array<string>(6).fill('Key');

@@ -2,8 +2,8 @@ import type { TokenGrant } from '@konin-biyori/api-contract';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
-import { createCredentials, createRequester, PASSWORD, registerUser } from '../support/apiClient';
 import { describeContract } from './describeContract';
+import { createCredentials, createRequester, PASSWORD, registerUser } from '../support/apiClient';
 
 describeContract((baseUrl) => {
   const send = createRequester(baseUrl);

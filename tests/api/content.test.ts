@@ -4,9 +4,9 @@ import type { ContentChangesEnvelope, ContentRows } from '@konin-biyori/api-cont
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
+import { describeContract } from './describeContract';
 import { createRequester } from '../support/apiClient';
 import { createFixtureBank, createNumberedQuestion, PNG_BYTES } from '../support/fixtureBank';
-import { describeContract } from './describeContract';
 
 // Random text does not compress, so these questions need several pages.
 const bank = createFixtureBank();

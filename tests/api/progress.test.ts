@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { range, sortBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
-import { createAttempt, createItemState, formatHour, registerUser } from '../support/apiClient';
 import { describeContract } from './describeContract';
+import { createAttempt, createItemState, formatHour, registerUser } from '../support/apiClient';
 
 const RESET_AT_TEN = `DELETE /me/progress?requestedAt=${formatHour(10)}`;
 

@@ -20,6 +20,7 @@ type Fixtures = {
 
 export const test = base.extend<Fixtures, { serverProcess: ServerProcess }>({
   serverProcess: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
     async ({}, provide) => {
       const serverProcess = new ServerProcess('full');
       // The first server waits for the import, which renders every figure on a new machine.

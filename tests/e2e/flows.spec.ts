@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { skipQuestions, startTopicQuiz, test } from './fixtures';
 import { createCredentials } from '../support/apiClient';
 import { listSeriousViolations } from '../support/chromium';
-import { skipQuestions, startTopicQuiz, test } from './fixtures';
 
 test('a second phone gets the progress of a linked account', async ({
   app,

@@ -6,12 +6,12 @@ import type { Browser } from '@playwright/test';
 import { createTranslator } from '@/i18n/translator';
 import type { Preferences } from '@/store/preferences';
 
+import type { createDeviceValues } from './sceneDevices';
+import type { Scene } from './types';
 import { AppPage } from '../support/AppPage';
 import { listSeriousViolations, seedBrowserStorage } from '../support/chromium';
 import { createTestDevice, launchStores } from '../support/testDevice';
 import { startMemoryServer } from '../support/testServer';
-import type { createDeviceValues } from './sceneDevices';
-import type { Scene } from './types';
 
 /** Longer than the longest animation. */
 const SETTLE_TIME_MS = 900;
@@ -66,7 +66,7 @@ export async function captureScene(
   }
 
   try {
-    await seedBrowserStorage(page, server.url, device.values);
+    await seedBrowserStorage(page, device);
     await page.goto(server.url + scene.path);
     await page
       .locator('#root [role=heading], #root [role=button]')

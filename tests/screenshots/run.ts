@@ -5,13 +5,13 @@ import { loadContentSource, runCommand } from '@konin-biyori/content';
 import { chromium } from '@playwright/test';
 import { limitAsync } from 'es-toolkit';
 
-import { getLaunchOptions } from '../support/chromium';
-import { startMemoryServer } from '../support/testServer';
 import { captureScene, type Variant } from './captureScene';
 import { listContentScenes } from './contentScenes';
 import { createDeviceValues } from './sceneDevices';
 import { SETTINGS_SCENES } from './settingsScenes';
 import { STUDY_SCENES } from './studyScenes';
+import { getLaunchOptions } from '../support/chromium';
+import { startMemoryServer } from '../support/testServer';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots-output');
 const CONCURRENCY = 3;

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 
-import { createTestDevice, launchStores } from '../support/testDevice';
 import type { Scene, SceneContext } from './types';
+import { createTestDevice, launchStores } from '../support/testDevice';
 
 const PASSWORD = 'correct horse battery';
 

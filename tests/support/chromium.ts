@@ -5,6 +5,9 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { LaunchOptions, Page } from '@playwright/test';
 import { chunk } from 'es-toolkit';
 
+import { PNG_BYTES } from './fixtureBank';
+import type { TestDevice } from './testDevice';
+
 function findChromium(): string {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
   const candidates = directories.flatMap((directory) =>
@@ -20,25 +23,34 @@ export function getLaunchOptions(): LaunchOptions {
   return { executablePath: findChromium(), args: ['--font-render-hinting=none'] };
 }
 
-/** Copies a test device's stored values into the browser preview's IndexedDB. */
+/** `entries` is JavaScript source, since the TypeScript loader adds helpers that the page lacks. */
+function putEntries(page: Page, storeName: string, entries: string): Promise<void> {
+  return page.evaluate(`new Promise((resolve) => {
+    const request = indexedDB.open('konin-biyori-${storeName}');
+    request.onupgradeneeded = () => request.result.createObjectStore('${storeName}');
+    request.onsuccess = () => {
+      const transaction = request.result.transaction('${storeName}', 'readwrite');
+      for (const [key, value] of ${entries}) transaction.objectStore('${storeName}').put(value, key);
+      transaction.oncomplete = () => resolve();
+    };
+  })`);
+}
+
+/** Copies what a test device stores into the browser preview. Each image is a single pixel. */
 export async function seedBrowserStorage(
   page: Page,
-  serverUrl: string,
-  values: Map<string, string>,
+  { services, values, imageNames, state }: TestDevice,
 ): Promise<void> {
-  await page.goto(`${serverUrl}/dev`);
-  for (const entries of chunk([...values], 100)) {
-    // A string, since the TypeScript loader adds helpers to functions that the page lacks.
-    await page.evaluate(`new Promise((resolve) => {
-      const request = indexedDB.open('konin-biyori-values');
-      request.onupgradeneeded = () => request.result.createObjectStore('values');
-      request.onsuccess = () => {
-        const transaction = request.result.transaction('values', 'readwrite');
-        for (const [key, value] of ${JSON.stringify(entries)}) transaction.objectStore('values').put(value, key);
-        transaction.oncomplete = () => resolve();
-      };
-    })`);
-  }
+  await page.goto(`${services.apiUrl}/dev`);
+  for (const entries of chunk([...values], 100))
+    await putEntries(page, 'values', JSON.stringify(entries));
+  await putEntries(
+    page,
+    'images',
+    `${JSON.stringify([...imageNames])}.map((name) => [name, new Uint8Array([${PNG_BYTES.join()}])])`,
+  );
+  if (state.token)
+    await page.evaluate((token) => localStorage.setItem('konin-biyori-token', token), state.token);
 }
 
 export async function listSeriousViolations(page: Page): Promise<string[]> {

@@ -27,7 +27,7 @@ export async function createTestDatabase(dump?: string) {
     database,
     queryRows: async <Row extends object>(statement: string) =>
       (await database.$client.query<Row>(statement)).rows,
-    async drop(): Promise<void> {
+    drop: async () => {
       await database.$client.end();
       await runStatement(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`);
     },

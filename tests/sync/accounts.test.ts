@@ -1,8 +1,8 @@
 import { expect, test, vi } from 'vitest';
 
+import { listAnsweredIds, shareAccount, startSystem, syncPhones } from './phones';
 import { createRequester } from '../support/apiClient';
 import { launchStores, recordAnswer } from '../support/testDevice';
-import { listAnsweredIds, shareAccount, startSystem, syncPhones } from './phones';
 
 /** A phone whose wrong answer to q1 at 09:00 is on the server, and a new phone at 10:00. */
 async function startTwoPhones() {

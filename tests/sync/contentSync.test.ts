@@ -3,9 +3,9 @@ import { expect, test, vi } from 'vitest';
 import { createTopic } from '@/domain/__tests__/factories';
 import type { Stores } from '@/store/createStores';
 
+import { startSystem } from './phones';
 import { createNumberedQuestion } from '../support/fixtureBank';
 import { launchStores } from '../support/testDevice';
-import { startSystem } from './phones';
 
 const TOPIC_ID = 'mathematics-factorization';
 

@@ -1,13 +1,13 @@
 import { mapValues, pick } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { type Api, createApi } from '@/api';
 import type { Stores } from '@/store/createStores';
 import { syncUserData } from '@/sync/syncUserData';
 
-import { launchStores, recordAnswer } from '../support/testDevice';
 import { restartPhone, shareAccount, startSystem, syncPhones } from './phones';
+import { launchStores, recordAnswer } from '../support/testDevice';
 
 const DAY_MS = 86_400_000;
 

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 
-import { createTestDevice, launchStores, recordAnswer } from '../support/testDevice';
 import { listAnsweredIds, restartPhone } from './phones';
+import { createTestDevice, launchStores, recordAnswer } from '../support/testDevice';
 
 async function startOfflinePhone(answerCount: number) {
   const device = createTestDevice('');

@@ -5,8 +5,8 @@ import { createApi } from '@/api';
 import { calculateStreak } from '@/domain/streak';
 import { syncUserData } from '@/sync/syncUserData';
 
-import { launchStores, recordAnswer } from '../support/testDevice';
 import { listAnsweredIds, restartPhone, shareAccount, startSystem, syncPhones } from './phones';
+import { launchStores, recordAnswer } from '../support/testDevice';
 
 async function startRegisteredPhone(environment?: NodeJS.Dict<string>) {
   const system = await startSystem(environment);
@@ -134,7 +134,7 @@ test('discards a pull that was in flight during a reset', async () => {
   const getProgressPage = vi
     .fn(api.getProgressPage)
     .mockImplementationOnce((...request) =>
-      api.getProgressPage(...request).finally(phone.account.resetProgress),
+      api.getProgressPage(...request).finally(() => phone.account.resetProgress()),
     );
 
   await syncUserData({ ...phone, api: { ...api, getProgressPage } }, vi.fn());

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Credentials, RecoveryRequest, TokenGrant } from '@konin-biyori/api-contract';
 
-import { createRateLimitError, ProblemError } from '../http/problems';
-import type { RouteContext } from '../http/types';
 import type { Account } from './repository';
 import { createAccountSecrets, createToken, hashRandomSecret, verifyPassword } from './secrets';
+import { createRateLimitError, ProblemError } from '../http/problems';
+import type { RouteContext } from '../http/types';
 
 const MAX_FAILURE_COUNT = 10;
 const FAILURE_WINDOW_MS = 15 * 60_000;

@@ -1,9 +1,9 @@
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
-import type { Database } from '../database/connection';
 import type { AuthRepository } from './repository';
 import { credentialFailures, tokens, users } from './tables';
+import type { Database } from '../database/connection';
 
 function isLoginIdConflict(error: unknown): boolean {
   const cause = error instanceof Error ? error.cause : undefined;

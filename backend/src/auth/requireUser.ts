@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 
+import { hashRandomSecret } from './secrets';
 import { createRateLimitError, ProblemError } from '../http/problems';
 import type { RouteContext } from '../http/types';
-import { hashRandomSecret } from './secrets';
 
 declare module 'fastify' {
   interface FastifyRequest {

@@ -6,8 +6,8 @@ import {
   tokenGrantSchema,
 } from '@konin-biyori/api-contract';
 
-import type { RoutePlugin } from '../http/types';
 import { createAuthService } from './authService';
+import type { RoutePlugin } from '../http/types';
 
 /** The routes that issue a token. */
 export const signInRoutes: RoutePlugin = (app, context, done) => {

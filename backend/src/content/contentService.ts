@@ -9,9 +9,9 @@ import {
 } from '@konin-biyori/api-contract';
 import { LRUCache } from 'lru-cache';
 
-import { ProblemError } from '../http/problems';
 import { formatCursor, type PageCursor, parseCursor } from './cursor';
 import type { ContentRepository, PublishedRow } from './repository';
+import { ProblemError } from '../http/problems';
 
 /** A page of this size arrives in about 6 s at 128 kbit/s, within the app's 10 s timeout. */
 const MAX_PAGE_BYTES = 100_000;

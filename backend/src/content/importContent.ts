@@ -3,10 +3,10 @@ import { inArray, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { chunk, omit } from 'es-toolkit';
 
-import type { Database, Transaction } from '../database/connection';
-import { replaceAllColumns } from '../database/upsert';
 import { type ImportPlan, planImport, type WireRow } from './planImport';
 import { draftContent, draftTables, images, importedContent } from './tables';
+import type { Database, Transaction } from '../database/connection';
+import { replaceAllColumns } from '../database/upsert';
 
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
 const ROWS_PER_STATEMENT = 500;

@@ -1,8 +1,8 @@
 import { and, desc, eq, gt, isNotNull } from 'drizzle-orm';
 
-import type { Database, Transaction } from '../database/connection';
 import type { ContentRepository } from './repository';
 import { contentVersions, images, publishedContent } from './tables';
+import type { Database, Transaction } from '../database/connection';
 
 async function selectRelease(executor: Database | Transaction, version?: number) {
   const [release] = await executor

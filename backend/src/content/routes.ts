@@ -9,9 +9,9 @@ import {
 } from '@konin-biyori/api-contract';
 import * as z from 'zod';
 
+import { createContentService } from './contentService';
 import { ProblemError } from '../http/problems';
 import type { RoutePlugin } from '../http/types';
-import { createContentService } from './contentService';
 
 const decompress = promisify(gunzip);
 

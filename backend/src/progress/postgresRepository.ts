@@ -1,11 +1,11 @@
 import { and, eq, gt, inArray, isNull, lte, sql } from 'drizzle-orm';
 
-import { users } from '../auth/tables';
-import type { Database, Transaction } from '../database/connection';
-import { replaceAllColumns } from '../database/upsert';
 import { INSERT_ATTEMPTS_SQL } from './queries';
 import type { ProgressRepository } from './repository';
 import { attempts, itemStates, mockResults } from './tables';
+import { users } from '../auth/tables';
+import type { Database, Transaction } from '../database/connection';
+import { replaceAllColumns } from '../database/upsert';
 
 function convertToSequenced<Row extends { userId: string; sequence: number }>({
   userId: _,

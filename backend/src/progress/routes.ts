@@ -10,11 +10,11 @@ import {
 } from '@konin-biyori/api-contract';
 import * as z from 'zod';
 
-import type { RoutePlugin } from '../http/types';
 import { createBatchSchema, parseBatch } from './batch';
 import { createProgressPage, PROGRESS_PAGE_SIZE } from './createProgressPage';
 import { mergeItemStates } from './mergeItemStates';
 import { clampAttempts, clampTimestamp } from './timestamps';
+import type { RoutePlugin } from '../http/types';
 
 export const progressRoutes: RoutePlugin = (app, { repositories: { progress }, getNow }, done) => {
   const response = { 200: batchReceiptSchema };

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { createBankDirectory, createQuestionSource, QUESTION_FILE } from './bankDirectory';
 import { checkBank } from '../checks/checkBank';
 import { loadBank } from '../load/loadBank';
-import { createBankDirectory, createQuestionSource, QUESTION_FILE } from './bankDirectory';
 
 function listMessages(files: Record<string, string | object>): string {
   return checkBank(loadBank([createBankDirectory(files)]))

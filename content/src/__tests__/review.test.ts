@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
 
+import {
+  createBankDirectory,
+  createQuestionSource,
+  QUESTION_FILE,
+  writeBankFile,
+} from './bankDirectory';
 import { checkBank } from '../checks/checkBank';
 import { loadBank } from '../load/loadBank';
 import { hasPassedReview, listReviewItems } from '../review/reviewItems';
@@ -9,12 +15,6 @@ import {
   formatStatements,
   recordAnswers,
 } from '../review/reviewSteps';
-import {
-  createBankDirectory,
-  createQuestionSource,
-  QUESTION_FILE,
-  writeBankFile,
-} from './bankDirectory';
 
 function startReview() {
   const directory = createBankDirectory({ [QUESTION_FILE]: [createQuestionSource()] });

@@ -1,6 +1,5 @@
 import { type Bank, createFault, type Entry, type Fault } from '../load/types';
 import { DRAFTS_DIRECTORY } from '../paths';
-import { hasPassedReview, listReviewItems } from '../review/reviewItems';
 import { checkDistribution } from './checkDistribution';
 import { checkFigure } from './checkFigure';
 import { checkMarkup } from './checkMarkup';
@@ -10,6 +9,7 @@ import { checkReferences } from './checkReferences';
 import { checkTextbookPage } from './checkTextbookPage';
 import { checkWords } from './checkWords';
 import { groupBy } from './groupBy';
+import { hasPassedReview, listReviewItems } from '../review/reviewItems';
 
 function checkReviews(bank: Bank): Fault[] {
   return listReviewItems(bank)

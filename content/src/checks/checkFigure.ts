@@ -1,5 +1,5 @@
-import { FIGURE_WIDTH, getFigureHeight } from '../figures/renderFigure';
 import { listMissingGlyphs } from './checkMarkup';
+import { FIGURE_WIDTH, getFigureHeight } from '../figures/renderFigure';
 
 const COLOR_PATTERN = /\b(?:fill|stroke|stop-color)\s*[=:]\s*["']?([^"';\s>}]+)/g;
 const ALLOWED_COLOR_PATTERN = /^(#000|#000000|black|none|currentColor|url\(#.*)$/;

@@ -1,8 +1,8 @@
 import { CONTENT_KINDS } from '@konin-biyori/api-contract';
 
+import { groupBy } from './groupBy';
 import { listFiles } from '../load/files';
 import { type Bank, createFault, type Fault, type SourceLocation } from '../load/types';
-import { groupBy } from './groupBy';
 
 function checkUniqueIds(bank: Bank): Fault[] {
   const locations = CONTENT_KINDS.flatMap((kind): SourceLocation[] => bank[kind]);

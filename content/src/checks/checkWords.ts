@@ -1,8 +1,8 @@
 import { findHeadwordRange, type Word } from '@konin-biyori/api-contract';
 
-import { createFault, type Entry, type Fault } from '../load/types';
 import { checkGlyphs } from './checkMarkup';
 import { groupBy } from './groupBy';
+import { createFault, type Entry, type Fault } from '../load/types';
 
 const MAX_SHARED_OPENING_COUNT = 6;
 

@@ -1,7 +1,7 @@
-import type { Bank } from '../load/types';
-import { getRecordFile, readRecords } from '../review/reviewRecords';
 import { measureDistribution } from './checkDistribution';
 import { groupBy } from './groupBy';
+import type { Bank } from '../load/types';
+import { getRecordFile, readRecords } from '../review/reviewRecords';
 
 /** Returns one line of counts and percentages for each subject that has selected questions. */
 export function summarizeSubjects(bank: Bank, isSelected: (file: string) => boolean): string[] {

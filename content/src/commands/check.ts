@@ -1,13 +1,13 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import { runCommand } from './runCommand';
 import { checkBank } from '../checks/checkBank';
 import { summarizeSubjects } from '../checks/summarizeSubjects';
 import { loadBank } from '../load/loadBank';
 import { formatFault } from '../load/types';
 import { DATA_DIRECTORY, DRAFTS_DIRECTORY } from '../paths';
 import { listUnitFiles } from '../review/promoteUnit';
-import { runCommand } from './runCommand';
 
 await runCommand((pathArguments) => {
   const missingPath = pathArguments.find((argument) => !existsSync(argument));

@@ -2,6 +2,7 @@ import { text } from 'node:stream/consumers';
 
 import { loadBank } from '../load/loadBank';
 import { DATA_DIRECTORY, DRAFTS_DIRECTORY } from '../paths';
+import { runCommand } from './runCommand';
 import { promoteUnit } from '../review/promoteUnit';
 import { listReviewItems } from '../review/reviewItems';
 import {
@@ -10,7 +11,6 @@ import {
   formatStatements,
   recordAnswers,
 } from '../review/reviewSteps';
-import { runCommand } from './runCommand';
 
 const USAGE = `usage: content:review [step] [unit id]...
   print    the unreviewed questions, without keys (the default)

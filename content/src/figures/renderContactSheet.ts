@@ -1,7 +1,7 @@
 import { renderAsync } from '@resvg/resvg-js';
 
-import type { Figure } from '../load/types';
 import { FIGURE_WIDTH, FONT_OPTIONS, getFigureHeight, renderFigure } from './renderFigure';
+import type { Figure } from '../load/types';
 
 const COLUMN_COUNT = 3;
 const MARGIN = 12;

@@ -1,8 +1,8 @@
 import type { Question } from '@konin-biyori/api-contract';
 
+import { getRecordFile, readRecords, type ReviewRecord } from './reviewRecords';
 import { hashText } from '../load/files';
 import type { Bank, Entry, SourceLocation } from '../load/types';
-import { getRecordFile, readRecords, type ReviewRecord } from './reviewRecords';
 
 /** A question, word or textbook page, with the review record of its current text. */
 export type ReviewItem = SourceLocation & {

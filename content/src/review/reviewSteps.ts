@@ -1,9 +1,9 @@
 import type { Question } from '@konin-biyori/api-contract';
 
-import { hashText } from '../load/files';
-import type { Bank } from '../load/types';
 import type { ReviewItem } from './reviewItems';
 import { saveRecord } from './reviewRecords';
+import { hashText } from '../load/files';
+import type { Bank } from '../load/types';
 
 const CHOICE_LETTERS = ['A', 'B', 'C', 'D', 'E'];
 

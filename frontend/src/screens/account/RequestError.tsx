@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { OutcomeNotice } from '@/components/ui';
 import { ApiError } from '@/api/client';
+import { OutcomeNotice } from '@/components/ui';
 
 const EXPLAINED_CODES = [
   'unreachable',

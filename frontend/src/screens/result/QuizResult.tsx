@@ -3,9 +3,9 @@ import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Illustration } from '@/components/illustrations/Illustration';
 import { Markup } from '@/components/markup/Markup';
 import { SolvedQuestionRow } from '@/components/question/SolvedQuestion';
-import { Illustration } from '@/components/illustrations/Illustration';
 import { Button, Column, Heading, Icon, Row, Screen } from '@/components/ui';
 import { ListBody } from '@/components/ui/ListBody';
 import { WordRow } from '@/components/WordRow';

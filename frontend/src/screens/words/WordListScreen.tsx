@@ -5,6 +5,7 @@ import type { TextInput } from 'react-native';
 
 import { SubjectGate } from '@/components/AccessGate';
 import { PendingContent } from '@/components/PendingContent';
+import { ResumeCard } from '@/components/PromptCard';
 import { StateMessage } from '@/components/StateMessage';
 import { Button, Chips, Screen, SearchField, TopBar } from '@/components/ui';
 import { ListBody } from '@/components/ui/ListBody';
@@ -20,7 +21,6 @@ import { useContentRows } from '@/hooks/useContent';
 import { useProgressSummary } from '@/hooks/useFocusedStore';
 import { useQuizLauncher, useSavedQuizzes } from '@/hooks/useQuizLauncher';
 import { useStores } from '@/store/StoresContext';
-import { ResumeCard } from '@/components/PromptCard';
 
 function WordList({ subject, allWords }: { subject: CatalogSubject; allWords: Word[] }) {
   const { t } = useTranslation();
