@@ -26,9 +26,11 @@ export function createBrowserServices(): Pick<
     },
     imageStorage: {
       listImageNames: () => keys<string>(images),
-      async findImageUri(name) {
+      async findImage(name) {
         const bytes = await get<Uint8Array<ArrayBuffer>>(name, images);
-        return bytes ? URL.createObjectURL(new Blob([bytes], { type: 'image/png' })) : null;
+        return bytes
+          ? { uri: URL.createObjectURL(new Blob([bytes], { type: 'image/png' })), bytes }
+          : null;
       },
       saveImage: (name, bytes) => set(name, bytes, images),
       deleteImage: (name) => del(name, images),

@@ -4,6 +4,7 @@ import type { KeyValueStorage, Services } from '@/services/types';
 import { createStores, type Stores } from '@/store/createStores';
 
 import { createFakeBilling } from '../../dev/client/fakeBilling';
+import { PNG_BYTES } from './fixtureBank';
 
 function createMemoryStorage(values: Map<string, string>): KeyValueStorage {
   return {
@@ -44,7 +45,8 @@ export function createTestDevice(apiUrl: string, getBaseTime: () => number = Dat
     },
     imageStorage: {
       listImageNames: async () => [...imageNames],
-      findImageUri: async (name) => (imageNames.has(name) ? `file:///${name}` : null),
+      findImage: async (name) =>
+        imageNames.has(name) ? { uri: `file:///${name}`, bytes: PNG_BYTES } : null,
       saveImage: async (name) => void imageNames.add(name),
       deleteImage: async (name) => void imageNames.delete(name),
     },

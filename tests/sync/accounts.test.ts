@@ -155,3 +155,53 @@ test('deletes nothing when the account cannot be deleted on the server', async (
 
   expect(listAnsweredIds(phone)).toEqual(['q1']);
 });
+
+test('does not upload the progress again when the response to a deletion is lost', async () => {
+  const { phone, server } = await startTwoPhones();
+  server.controls.networkMode = 'drop-response';
+  await expect(phone.account.deleteAccount()).rejects.toThrow('DELETE /me failed');
+
+  server.controls.networkMode = 'normal';
+  await syncPhones(phone);
+
+  expect(listAnsweredIds(phone)).toEqual([]);
+});
+
+test('gives a recovery code on the retry of a recovery whose response was lost', async () => {
+  const { phone, newPhone, server } = await startTwoPhones();
+  const { credentials, recoveryCode } = await shareAccount(phone);
+  const request = { loginId: credentials.loginId, recoveryCode, newPassword: 'a new password' };
+  server.controls.networkMode = 'drop-response';
+  await expect(newPhone.account.requestRecovery(request)).rejects.toThrow('failed');
+
+  server.controls.networkMode = 'normal';
+
+  expect((await newPhone.account.requestRecovery(request)).recoveryCode).toMatch(
+    /^\w{4}(-\w{4}){3}$/,
+  );
+});
+
+test('does not apply a reset made anonymously to the account that was left', async () => {
+  const { phone, server } = await startTwoPhones();
+  const { credentials } = await shareAccount(phone);
+  server.controls.networkMode = 'fail';
+  await phone.account.continueAnonymously();
+  phone.account.resetProgress();
+  await syncPhones(phone);
+
+  server.controls.networkMode = 'normal';
+  await phone.account.completeSignIn(await phone.account.requestSignIn(credentials), true);
+  await syncPhones(phone);
+
+  expect(listAnsweredIds(phone)).toEqual(['q1']);
+});
+
+test('offers to merge progress that a reinstalled phone has not pulled yet', async () => {
+  const { device, phone, newPhone } = await startTwoPhones();
+  const { credentials } = await shareAccount(newPhone);
+  await phone.writes.flush();
+  device.values.clear();
+  const { account } = await launchStores(device);
+
+  expect(account.hasProgressToMerge(await account.requestSignIn(credentials))).toBe(true);
+});

@@ -116,3 +116,27 @@ test('downloads the missing images after an interruption', async () => {
 
   expect([...device.imageNames]).toEqual(['ballot.png']);
 });
+
+test('keeps the stored release when a read fails after the switch', async () => {
+  const { server, device, phone } = await startDownloadedPhone();
+  server.publishEdit({ removedIds: ['q1'] });
+  const { keyValueStorage } = device.services;
+  const { getItem } = keyValueStorage;
+  keyValueStorage.getItem = (key) =>
+    key.includes('/subjects/') ? Promise.reject(new Error('read failed')) : getItem(key);
+  await phone.content.updateTask.run();
+  keyValueStorage.getItem = getItem;
+
+  server.controls.networkMode = 'drop-request';
+  await phone.content.updateTask.run();
+
+  expect(await readStems(await launchStores(device))).toHaveLength(19);
+});
+
+test('downloads the other images when one is missing on the server', async () => {
+  const { device, phone } = await startDownloadedPhone();
+
+  await phone.content.images.downloadAll(['absent-1.png', 'absent-2.png', 'ballot.png']);
+
+  expect([...device.imageNames]).toEqual(['ballot.png']);
+});

@@ -167,6 +167,7 @@ test('brings a mock score to a second phone', async () => {
     subjectId: 'mathematics',
     score: 55,
     isHalfLength: false,
+    localDate: '2027-01-08',
   });
 
   await shareAccount(phone, newPhone);

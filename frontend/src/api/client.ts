@@ -36,7 +36,9 @@ function convertToApiError(error: unknown, route: string): ApiError {
   if (!error.response || error.response.status < 300)
     return new ApiError('unreachable', `${route} failed: ${error.message}`);
   const { status, headers } = error.response;
-  const code = problemSchema.safeParse(error.response.data).data?.code ?? 'invalid_response';
+  // An image request receives its problem body as bytes.
+  const fallbackCode = status === 404 ? 'not_found' : 'invalid_response';
+  const code = problemSchema.safeParse(error.response.data).data?.code ?? fallbackCode;
   return new ApiError(
     code,
     `${route} returned ${status} (code=${code})`,

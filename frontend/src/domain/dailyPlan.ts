@@ -1,8 +1,12 @@
+import { isEqual } from 'es-toolkit';
 import * as z from 'zod';
 
 import { addDays } from './calendar';
 import type { WordDay } from './catalog';
 import type { ProgressSummary } from './progressSummary';
+
+/** A date further ahead than this came from a wrong clock, and is not waited for. */
+const MAX_FUTURE_DAY_COUNT = 7;
 
 export const dailyPlanSchema = z.object({
   startDate: z.string(),
@@ -11,12 +15,19 @@ export const dailyPlanSchema = z.object({
   /** The date on which `currentDay` opened. */
   openedDate: z.string(),
   lastCompletedDate: z.string().nullable(),
+  /** The time of the first card run or of the restart. */
+  startedAt: z.number(),
   /** Only marks made after this time count. It is 0 until the plan is restarted. */
   restartedAt: z.number(),
 });
 export type DailyPlan = z.infer<typeof dailyPlanSchema>;
 
-export type PlanContext = { days: WordDay[]; answers: ProgressSummary['answers']; today: string };
+export type PlanContext = {
+  days: WordDay[];
+  answers: ProgressSummary['answers'];
+  today: string;
+  now: number;
+};
 
 export function listUnmarkedIds(
   { wordIds }: WordDay,
@@ -27,7 +38,10 @@ export function listUnmarkedIds(
 }
 
 /** Starts at the first day with an unmarked word. */
-export function createDailyPlan({ days, answers, today }: PlanContext, restartedAt = 0): DailyPlan {
+export function createDailyPlan(
+  { days, answers, today, now }: PlanContext,
+  restartedAt = 0,
+): DailyPlan {
   const openDay = days.find((day) => listUnmarkedIds(day, answers, restartedAt).length > 0);
   const completedDays = days
     .map(({ dayIndex }) => dayIndex)
@@ -35,12 +49,25 @@ export function createDailyPlan({ days, answers, today }: PlanContext, restarted
   const currentDay = openDay?.dayIndex ?? completedDays.at(-1) ?? 1;
   return {
     startDate: today,
+    startedAt: now,
     openedDate: today,
     currentDay,
     completedDays,
     lastCompletedDate: null,
     restartedAt,
   };
+}
+
+function correctFutureDates(plan: DailyPlan, { today, now }: PlanContext): DailyPlan {
+  const latestDate = addDays(today, MAX_FUTURE_DAY_COUNT);
+  const correctDate = (date: string) => (date > latestDate ? today : date);
+  const corrected = {
+    ...plan,
+    openedDate: correctDate(plan.openedDate),
+    lastCompletedDate: plan.lastCompletedDate && correctDate(plan.lastCompletedDate),
+    restartedAt: Math.min(plan.restartedAt, now - 1),
+  };
+  return isEqual(corrected, plan) ? plan : corrected;
 }
 
 /** Opens the next day on a date after the last completion. A day that lost all its words is skipped. */
@@ -62,7 +89,7 @@ function completeCurrentDay(plan: DailyPlan, { days, answers, today }: PlanConte
 
 /** Applies the pacing rules. Returns `plan` itself when nothing changes. */
 export function updateDailyPlan(plan: DailyPlan, context: PlanContext): DailyPlan {
-  return completeCurrentDay(openNextDay(plan, context), context);
+  return completeCurrentDay(openNextDay(correctFutureDates(plan, context), context), context);
 }
 
 export function getDayStatus({ completedDays, currentDay }: DailyPlan, dayIndex: number) {

@@ -25,6 +25,8 @@ export const mockExamSchema = z.object({
   flaggedIds: z.array(z.string()),
   currentIndex: z.number(),
   startedAt: z.number(),
+  /** The date on which the paper was started, which its Attempts and score count towards. */
+  localDate: z.string(),
   /** The device time at which the paper is submitted, whether or not the app stayed open. */
   deadline: z.number(),
 });

@@ -1,5 +1,5 @@
 import type { CatalogSubject } from './catalog';
-import type { ProgressSummary } from './progressSummary';
+import type { AnswerState, ProgressSummary } from './progressSummary';
 import { getDueDay } from './reviewSchedule';
 import { calculateScore } from './scores';
 
@@ -13,22 +13,25 @@ type RecommendationContext = {
   examDay: number | null;
 };
 
-/** Wrong answers first, and then the longest overdue. */
+/** Wrong answers come first, and then the longest overdue. */
+function compareUrgency(first: AnswerState, second: AnswerState): number {
+  return Number(first.lastCorrect) - Number(second.lastCorrect) || first.dueDay - second.dueDay;
+}
+
+/** Keeps only the most urgent ten while scanning, since a long history has thousands due. */
 function listDueIds({ subjects, answers, today, examDay }: RecommendationContext): string[] {
-  const dueQuestions = [];
+  const mostUrgent: { id: string; answer: AnswerState }[] = [];
   for (const { questionIds } of subjects.flatMap(({ topics }) => topics)) {
     for (const id of questionIds) {
       const answer = answers.get(id);
-      if (answer && getDueDay(answer, examDay) <= today) dueQuestions.push({ id, answer });
+      if (!answer || getDueDay(answer, examDay) > today) continue;
+      const leastUrgent = mostUrgent[QUIZ_LENGTH - 1];
+      if (leastUrgent && compareUrgency(answer, leastUrgent.answer) >= 0) continue;
+      mostUrgent.splice(QUIZ_LENGTH - 1, 1, { id, answer });
+      mostUrgent.sort((first, second) => compareUrgency(first.answer, second.answer));
     }
   }
-  return dueQuestions
-    .sort(
-      ({ answer: first }, { answer: second }) =>
-        Number(first.lastCorrect) - Number(second.lastCorrect) || first.dueDay - second.dueDay,
-    )
-    .slice(0, QUIZ_LENGTH)
-    .map(({ id }) => id);
+  return mostUrgent.map(({ id }) => id);
 }
 
 /** Takes one unanswered question at a time from each exam topic, weakest topic first. */

@@ -9,5 +9,5 @@ export function useDailyPlan({ id, wordDays }: CatalogSubject): DailyPlan {
   const storedPlan = useFocusedStore(useStores().dailyPlans.plans.state, (plans) => plans[id]);
   const { answers } = useProgressSummary();
   const today = useToday();
-  return storedPlan ?? createDailyPlan({ days: wordDays, answers, today });
+  return storedPlan ?? createDailyPlan({ days: wordDays, answers, today, now: 0 });
 }

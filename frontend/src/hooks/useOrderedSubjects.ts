@@ -1,4 +1,5 @@
 import { difference, partition } from 'es-toolkit';
+import { useMemo } from 'react';
 
 import { listChosenSubjects } from '@/domain/subjectSelection';
 import { usePreference } from '@/store/StoresContext';
@@ -7,14 +8,15 @@ import { useContent } from './useContent';
 
 /** The subjects in the three groups that the app lists them in. */
 export function useOrderedSubjects() {
-  const [examSubjects, foundationSubjects] = partition(
-    useContent().catalog.subjects,
-    ({ plan }) => plan === 'exam',
-  );
-  const chosenSubjects = listChosenSubjects(examSubjects, usePreference('subjectSelection'));
-  return {
-    chosenSubjects,
-    otherSubjects: difference(examSubjects, chosenSubjects),
-    foundationSubjects,
-  };
+  const { subjects } = useContent().catalog;
+  const selection = usePreference('subjectSelection');
+  return useMemo(() => {
+    const [examSubjects, foundationSubjects] = partition(subjects, ({ plan }) => plan === 'exam');
+    const chosenSubjects = listChosenSubjects(examSubjects, selection);
+    return {
+      chosenSubjects,
+      otherSubjects: difference(examSubjects, chosenSubjects),
+      foundationSubjects,
+    };
+  }, [selection, subjects]);
 }

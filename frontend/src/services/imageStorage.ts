@@ -15,9 +15,9 @@ export const fileImageStorage: ImageStorage = {
       .list()
       .map(({ name }) => name),
 
-  async findImageUri(name) {
+  async findImage(name) {
     const file = new File(openImageDirectory(), name);
-    return file.exists ? file.uri : null;
+    return file.exists ? { uri: file.uri, bytes: await file.bytes() } : null;
   },
 
   async saveImage(name, bytes) {

@@ -15,7 +15,7 @@ export type TokenStorage = {
 
 export type ImageStorage = {
   listImageNames: () => Promise<string[]>;
-  findImageUri: (name: string) => Promise<string | null>;
+  findImage: (name: string) => Promise<{ uri: string; bytes: Uint8Array } | null>;
   saveImage: (name: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
   deleteImage: (name: string) => Promise<void>;
 };

@@ -49,6 +49,11 @@ export class WriteQueue {
     return this.lastFlush;
   }
 
+  async flushOrThrow(): Promise<void> {
+    if (!(await this.flush()))
+      throw new Error(`${this.pendingValues.size} value(s) could not be stored`);
+  }
+
   private async drain(): Promise<void> {
     for (;;) {
       const [write] = this.pendingValues;

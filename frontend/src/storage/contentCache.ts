@@ -42,10 +42,14 @@ async function writeList(storage: KeyValueStorage, key: string, rows: unknown[])
   return parts.length;
 }
 
-/** Resolves to null when nothing has been downloaded yet. */
-export async function openRelease(storage: KeyValueStorage): Promise<ContentRelease | null> {
+/** Opens the stored release, or null before the first download. `openedRelease` is reused if it is that release. */
+export async function openRelease(
+  storage: KeyValueStorage,
+  openedRelease: ContentRelease | null,
+): Promise<ContentRelease | null> {
   const pointer = await readRecord(storage, POINTER_KEY, pointerSchema);
   if (!pointer) return null;
+  if (pointer.releaseId === openedRelease?.releaseId) return openedRelease;
   const { version, releaseId, indexPartCount } = pointer;
   const buckets = await readList(
     storage,

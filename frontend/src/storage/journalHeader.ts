@@ -9,6 +9,8 @@ const syncStateSchema = z.object({
   /** 0 if the user has never reset. */
   resetAt: z.number(),
   isResetPending: z.boolean(),
+  /** A request to delete the account was sent, and its outcome is unknown. */
+  isDeletionPending: z.boolean(),
   /** The server has acknowledged every local record before this index. */
   pushedIndex: z.number(),
   /** No local record before this index can still come back in a pull. */
@@ -44,6 +46,7 @@ export const EMPTY_JOURNAL_HEADER: JournalHeader = {
     loginId: null,
     resetAt: 0,
     isResetPending: false,
+    isDeletionPending: false,
     pushedIndex: 0,
     confirmedIndex: 0,
     queuedCount: 0,

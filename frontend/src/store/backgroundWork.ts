@@ -4,10 +4,11 @@ const CLOCK_CHECK_INTERVAL_MS = 1000;
 /** `Billing` has no change listener, so an approval, renewal or refund is found by polling. */
 const ENTITLEMENT_CHECK_INTERVAL_MS = 10_000;
 
-function checkClock({ calendar, plan, services }: Stores): void {
+function checkClock({ calendar, mockExams, plan, services }: Stores): void {
   const today = services.clock.getToday();
   if (today !== calendar.getState().today) calendar.setState({ today });
   plan.checkExpiry();
+  mockExams.submitExpiredExams().catch((error) => services.logWarning(String(error)));
 }
 
 /** Runs on launch, on return to the foreground and on reconnection. */

@@ -23,8 +23,11 @@ export function createContentStore(context: SyncContext) {
   const getRelease = () => state.getState().content?.release ?? null;
 
   async function showRelease(release: ContentRelease | null): Promise<void> {
-    if (release) state.setState({ content: { release, catalog: await release.readCatalog() } });
+    if (release && release !== getRelease())
+      state.setState({ content: { release, catalog: await release.readCatalog() } });
   }
+
+  const load = async () => showRelease(await openRelease(keyValueStorage, getRelease()));
 
   const imageTask = new RetryingTask(
     () => images.downloadAll(getRelease()?.listImageNames() ?? []),
@@ -32,6 +35,8 @@ export function createContentStore(context: SyncContext) {
   );
 
   const updateTask = new RetryingTask(async () => {
+    // An earlier run may have switched the stored release and failed before showing it.
+    await load();
     // The previous release's values outlive its update by one run, for the reads still using them.
     await removeUnreferencedContent(keyValueStorage, getRelease());
     const update = await downloader.download(getRelease(), (downloadFraction) =>
@@ -46,6 +51,6 @@ export function createContentStore(context: SyncContext) {
     images,
     updateTask,
     imageTask,
-    load: async () => showRelease(await openRelease(keyValueStorage)),
+    load,
   };
 }

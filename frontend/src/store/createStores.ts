@@ -32,17 +32,20 @@ export function createStores(services: Services) {
   const preferences = createPreferences(writes);
   const content = createContentStore(context);
   const plan = createPlanStore(context);
-  const account = createAccountStore(context, clearStudyState);
+  const account = createAccountStore(context, {
+    clearStudyState,
+    clearDailyPlans: () => dailyPlans.plans.removeWhere(() => true),
+  });
   const progress = createProgressStore(context, () => account.syncTask.schedule(SYNC_DELAY_MS));
   const quizzes = createQuizStore(context, progress);
-  const mockExams = createMockExamStore(context, progress);
+  const mockExams = createMockExamStore(context, content, progress);
   const dailyPlans = createDailyPlanStore(context, content, progress);
   const calendar = createStore(() => ({ today: services.clock.getToday() }));
 
   function clearStudyState(time: number): void {
     quizzes.sessions.removeWhere(({ startedAt }) => startedAt <= time);
     mockExams.exams.removeWhere(({ startedAt }) => startedAt <= time);
-    dailyPlans.plans.removeWhere(() => true);
+    dailyPlans.plans.removeWhere(({ startedAt }) => startedAt <= time);
   }
 
   for (const store of [progress.state, content.state, calendar])

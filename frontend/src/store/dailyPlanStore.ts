@@ -24,6 +24,7 @@ export function createDailyPlanStore(
       days: wordDays,
       answers: progress.getSummary().answers,
       today: services.clock.getToday(),
+      now: progress.getTimestamp(),
     };
   }
 

@@ -21,24 +21,25 @@ export function createProgressStore({ journal, services }: SyncContext, onRecord
 
     recordAttempt(
       attempt: Pick<AttemptRecord, 'itemId' | 'itemType' | 'isCorrect' | 'chosenIndex'>,
+      localDate = clock.getToday(),
     ): void {
       appendRecord({
         ...attempt,
         type: 'attempt',
         id: createUuid(),
-        localDate: clock.getToday(),
+        localDate,
         time: getTimestamp(),
         isLocal: true,
       });
     },
 
     recordMockResult(
-      result: Pick<MockResultRecord, 'id' | 'subjectId' | 'score' | 'isHalfLength'>,
+      result: Pick<MockResultRecord, 'id' | 'subjectId' | 'score' | 'isHalfLength' | 'localDate'>,
     ): void {
       appendRecord({
         ...result,
         type: 'mockResult',
-        localDate: clock.getToday(),
+
         time: getTimestamp(),
         isLocal: true,
       });

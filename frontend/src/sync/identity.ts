@@ -35,7 +35,14 @@ export async function adoptGrant(
       ? storedRecords.map((record) => ({ ...record, isLocal: true }))
       : [];
     const records = clampFutureRecords(keptRecords, serverTime);
-    const changes = { userId, loginId, clockOffsetMs, lastTimestamp: serverTime, pullCursor: null };
+    const changes = {
+      userId,
+      loginId,
+      clockOffsetMs,
+      lastTimestamp: serverTime,
+      pullCursor: null,
+      isDeletionPending: false,
+    };
     if (userId === journal.sync.userId) return { records, changes };
 
     const resetAt = parseTimestamp(grant.resetAt);
@@ -44,7 +51,7 @@ export async function adoptGrant(
       changes: { ...changes, resetAt, isResetPending: false },
     };
   });
-  await writes.flush();
+  await writes.flushOrThrow();
   await services.tokenStorage.writeToken(JSON.stringify({ token, userId }));
 }
 
@@ -93,9 +100,15 @@ export async function runWithToken<Result>(
   }
 }
 
-/** Revokes a replaced token. An anonymous user's progress is deleted, since nobody can reach it now. */
-export async function retireToken({ api }: SyncContext, token: string): Promise<void> {
-  const { loginId } = await api.getProgressPage(token, null);
-  if (loginId === null) await api.resetProgress(token);
-  await api.signOut(token);
+/** Rejects when the server cannot say. */
+export async function hasValidToken(context: SyncContext): Promise<boolean> {
+  const stored = await readStoredToken(context);
+  if (!stored) return false;
+  try {
+    await context.api.getProgressPage(stored.token, context.journal.sync.pullCursor);
+    return true;
+  } catch (error) {
+    if (hasErrorCode(error, 'invalid_token')) return false;
+    throw error;
+  }
 }

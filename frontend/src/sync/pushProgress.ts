@@ -8,16 +8,17 @@ import { formatTimestamp, parseTimestamp } from './timestamps';
 import { listAttempts, listItemStates, listMockResults } from './wireRows';
 
 export async function pushReset({ api, journal }: SyncContext, token: string): Promise<void> {
-  const { isResetPending, resetAt } = journal.sync;
-  if (!isResetPending) return;
+  if (!journal.sync.isResetPending) return;
   const assertCurrent = watchGeneration(journal);
-  const response = await api.resetProgress(token, formatTimestamp(resetAt));
+  // A future time is fixed here, since the server would clamp each retry to a later time.
+  const { serverTime } = await api.getProgressPage(token, journal.sync.pullCursor);
   assertCurrent();
-  // An earlier time means that the server clamped ours. A later one is applied by the pull.
-  journal.updateSync({
-    isResetPending: false,
-    resetAt: Math.min(resetAt, parseTimestamp(response.resetAt)),
-  });
+  const resetAt = Math.min(journal.sync.resetAt, parseTimestamp(serverTime));
+  journal.updateSync({ resetAt });
+
+  await api.resetProgress(token, formatTimestamp(resetAt));
+  assertCurrent();
+  journal.updateSync({ isResetPending: false });
 }
 
 /** Sends the queued records in batches. A batch leaves the queue when responses name all its rows. */

@@ -7,13 +7,11 @@ export const contentIdSchema = z
 /** An ISO 8601 time, normalized to UTC with milliseconds so that strings compare as times. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine((value) => value >= '1970' && value < '9999', 'must be in the years 1970-9998')
-  .overwrite((value) => (Number.isNaN(Date.parse(value)) ? value : new Date(value).toISOString()));
+  .overwrite((value) => (/\.\d{3}Z$/.test(value) ? value : new Date(value).toISOString()))
+  .regex(/^(19[7-9]|[2-9])/, 'must be in the years 1970-9999');
 
 /** A calendar date, `YYYY-MM-DD`. */
-export const calendarDateSchema = z.iso
-  .date()
-  .refine((value) => value >= '1969', 'must not be before 1969');
+export const calendarDateSchema = z.iso.date().regex(/^[1-9]/, 'must be in the years 1000-9999');
 
 export const uuidSchema = z.guid().toLowerCase();
 

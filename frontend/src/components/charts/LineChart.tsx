@@ -56,7 +56,7 @@ export function LineChart({
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={lastIndex}

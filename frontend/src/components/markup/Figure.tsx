@@ -1,11 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Icon, Text, Touchable } from '@/components/ui';
-import { useStores } from '@/store/StoresContext';
+import { useFigure } from '@/hooks/useFigure';
 import { radius, space, useTheme } from '@/theme';
 
 import { FigureViewer } from './FigureViewer';
@@ -16,13 +15,8 @@ const PLACEHOLDER_ASPECT_RATIO = 1.6;
 export function Figure({ name, alt }: { name: string; alt: string }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { images } = useStores().content;
-  const {
-    data: uri,
-    isError,
-    refetch,
-  } = useQuery({ queryKey: ['image', name], queryFn: () => images.getImageUri(name) });
-  const [aspectRatio, setAspectRatio] = useState(PLACEHOLDER_ASPECT_RATIO);
+  const { data, isError, refetch } = useFigure(name);
+  const { uri, aspectRatio = PLACEHOLDER_ASPECT_RATIO } = data ?? {};
   const [isViewerOpen, setIsViewerOpen] = useState(false);
 
   if (isError) {
@@ -57,7 +51,7 @@ export function Figure({ name, alt }: { name: string; alt: string }) {
           contentFit="contain"
           cachePolicy="none"
           tintColor={colors.text}
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+
           style={[styles.image, { aspectRatio }]}
         />
         <View style={styles.zoomIcon}>

@@ -1,5 +1,5 @@
 import { convertTexToText } from '@konin-biyori/markup';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '@/components/ui';
@@ -19,28 +19,29 @@ export function Formula({ tex, fontSize, color, isDisplay = false }: FormulaProp
   if (!formula) return <Text>{tex}</Text>;
 
   const em = fontSize * FORMULA_SCALE;
+  const height = formula.heightEm * em;
+  // A view's baseline is its bottom edge, so the drawing hangs below the view by the formula's depth.
   const depth = formula.depthEm * em;
-  // A view's baseline is its bottom edge, so the part below the formula's baseline is moved down.
-  const inlineStyle = {
-    maxWidth: '100%',
-    flexShrink: 1,
-    top: depth,
-    marginTop: -depth,
-    marginBottom: depth,
-  } as const;
   return (
     <View
       role="img"
       accessible={isDisplay}
       aria-label={convertTexToText(tex)}
       style={[
-        { width: formula.widthEm * em, height: formula.heightEm * em },
-        !isDisplay && inlineStyle,
+        { width: formula.widthEm * em, height: height - depth, marginBottom: depth },
+        !isDisplay && styles.inline,
       ]}
     >
-      <Svg viewBox={formula.viewBox} width="100%" height="100%">
-        <Path d={formula.path} fill={color} stroke={color} strokeWidth={STROKE_WIDTH} />
-      </Svg>
+      <View style={[styles.drawing, { height }]}>
+        <Svg viewBox={formula.viewBox} width="100%" height="100%">
+          <Path d={formula.path} fill={color} stroke={color} strokeWidth={STROKE_WIDTH} />
+        </Svg>
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  inline: { maxWidth: '100%', flexShrink: 1 },
+  drawing: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

@@ -5,14 +5,19 @@ import { useTheme } from '@/theme';
 
 import { TabBar } from './TabBar';
 
+/** Cards and charts take horizontal drags, so on iOS only the edge swipe goes back. */
 export function RootNavigator() {
   const backgroundColor = useTheme().colors.background;
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor },
+      }}
+    >
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
-      {/* A swipe across the screen marks a word card, so only the edge swipe goes back. */}
-      <Stack.Screen name="quiz/[sessionKey]" options={{ fullScreenGestureEnabled: false }} />
     </Stack>
   );
 }

@@ -45,7 +45,8 @@ export function Button({
   return (
     <Touchable
       {...props}
-      disabled={isDisabled || isBusy}
+      // Android re-enables the view only for an explicit `false`.
+      disabled={Boolean(isDisabled || isBusy)}
       aria-busy={isBusy}
       style={[
         styles.button,

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getFillColor, type Hue, radius, space, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
@@ -32,10 +32,7 @@ export function Notice({ title, message, icon = 'info', hue = 'indigo' }: Notice
 /** The outcome of an action. Screen readers announce it when it appears. */
 export function OutcomeNotice(props: NoticeProps) {
   const { title = '', message } = props;
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${title} ${message}`),
-    [title, message],
-  );
+  useAnnouncement(`${title} ${message}`);
   return <Notice icon="alert" hue="red" {...props} />;
 }
 

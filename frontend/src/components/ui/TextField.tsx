@@ -1,8 +1,10 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useContext, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getFontStyle, MIN_TARGET_SIZE, radius, space, useTheme } from '@/theme';
 
+import { RevealFieldContext } from './FormBody';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -41,8 +43,17 @@ export function TextField({ hint, error, counter, accessory, ...props }: TextFie
   const [isFocused, setIsFocused] = useState(false);
   const idleBorderColor = isFocused ? colors.accent : colors.inputBorder;
   const note = error ?? hint;
+  const revealField = useContext(RevealFieldContext);
+  const offsetY = useRef(0);
+  useAnnouncement(error);
+
+  function handleFocus() {
+    setIsFocused(true);
+    revealField?.(offsetY.current);
+  }
+
   return (
-    <Column gap="xs">
+    <Column gap="xs" onLayout={({ nativeEvent }) => (offsetY.current = nativeEvent.layout.y)}>
       <Row isSpread>
         <Text variant="cell" color="secondary" isBold>
           {props.label}
@@ -56,14 +67,15 @@ export function TextField({ hint, error, counter, accessory, ...props }: TextFie
       <Row style={[styles.field, { borderColor: error ? colors.red : idleBorderColor }]}>
         <Input
           {...props}
-          onFocus={() => setIsFocused(true)}
+          accessibilityHint={note}
+          onFocus={handleFocus}
           onBlur={() => setIsFocused(false)}
           style={props.multiline && styles.multiline}
         />
         {accessory}
       </Row>
       {note !== undefined && (
-        <Text variant="detail" color={error ? 'red' : 'tertiary'} aria-live="polite">
+        <Text variant="detail" color={error ? 'red' : 'tertiary'}>
           {note}
         </Text>
       )}

@@ -1,5 +1,6 @@
 export { Button, type ButtonProps, IconButton } from './Button';
 export { Chips, type SelectProps } from './Chips';
+export { FormBody } from './FormBody';
 export { Icon, IconTile } from './Icon';
 export { getSubjectIcon, type IconName } from './icons';
 export { Card, Column, Divided, Row } from './Layout';

@@ -20,6 +20,7 @@ function createContext(today: string, markedIds: string): PlanContext {
   return {
     days: DAYS,
     today,
+    now: 1000,
     answers: createAnswers(Object.fromEntries([...markedIds].map((id) => [id, false]))),
   };
 }
@@ -102,4 +103,10 @@ test('ignores the earlier marks after a restart', () => {
     currentDay: 1,
     completedDays: [],
   });
+});
+
+test('does not wait for a completion date from a clock that was a year ahead', () => {
+  expect(
+    followPlan(['2028-01-08', 'ab'], ['2027-01-08', 'ab'], ['2027-01-09', 'ab']).currentDay,
+  ).toBe(2);
 });

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { type FieldValues, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type * as z from 'zod';
 
-import { Button, Screen, ScrollBody, Text, TopBar } from '@/components/ui';
+import { Button, Screen, FormBody, Text, TopBar } from '@/components/ui';
 
 import { AccountField, type FieldSpec } from './AccountField';
 import { RequestError } from './RequestError';
@@ -18,6 +19,8 @@ type AccountFormProps<Values extends FieldValues> = {
   schema: z.ZodType<Values, Values>;
   fields: FieldSpec<Values>[];
   onSubmit: (values: Values) => Promise<void>;
+  /** Keeps the screen open during the request, whose response holds a recovery code. */
+  holdsScreen?: boolean;
   children?: ReactNode;
 };
 
@@ -28,10 +31,13 @@ export function AccountForm<Values extends FieldValues>({
   schema,
   fields,
   onSubmit,
+  holdsScreen = false,
   children,
 }: AccountFormProps<Values>) {
   const { control, handleSubmit, setFocus } = useForm<Values>({ resolver: zodResolver(schema) });
   const request = useMutation({ mutationFn: onSubmit, onMutate: () => Keyboard.dismiss() });
+
+  usePreventRemove(holdsScreen && request.isPending, () => undefined);
 
   function submitForm() {
     if (!request.isPending) void handleSubmit((values) => request.mutate(values))();
@@ -42,7 +48,7 @@ export function AccountForm<Values extends FieldValues>({
       header={<TopBar title={title} />}
       footer={<Button label={submitLabel} isBusy={request.isPending} onPress={submitForm} />}
     >
-      <ScrollBody>
+      <FormBody>
         <Text color="secondary">{message}</Text>
         <RequestError error={request.error} />
         {fields.map((field, index) => {
@@ -58,7 +64,7 @@ export function AccountForm<Values extends FieldValues>({
           );
         })}
         {children}
-      </ScrollBody>
+      </FormBody>
     </Screen>
   );
 }

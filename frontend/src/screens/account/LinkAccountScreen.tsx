@@ -18,6 +18,7 @@ export function LinkAccountScreen() {
       title={t('account.link')}
       message={t('account.linkMessage')}
       submitLabel={t('account.linkSubmit')}
+      holdsScreen
       schema={credentialsSchema}
       fields={[
         { name: 'loginId', kind: 'loginId', hasHint: true },

@@ -33,6 +33,7 @@ export function RecoverAccountScreen() {
         title={t('account.recover')}
         message={t('account.recoverMessage')}
         submitLabel={t('account.recoverSubmit')}
+        holdsScreen
         schema={recoveryRequestSchema}
         fields={[
           { name: 'loginId', kind: 'loginId' },

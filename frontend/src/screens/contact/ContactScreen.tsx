@@ -16,7 +16,7 @@ import {
   ConfirmSheet,
   Notice,
   Screen,
-  ScrollBody,
+  FormBody,
   TextField,
   TopBar,
   useToast,
@@ -87,7 +87,7 @@ function ContactForm({ onSent }: { onSent: () => void }) {
       header={<TopBar title={t(location ? 'quiz.report' : 'contact.title')} />}
       footer={footer}
     >
-      <ScrollBody>
+      <FormBody>
         {location && (
           <Notice
             icon="flag"
@@ -139,7 +139,7 @@ function ContactForm({ onSent }: { onSent: () => void }) {
           )}
         />
         <MessageHistory />
-      </ScrollBody>
+      </FormBody>
       <DiscardSheet hasDraft={!isEmpty} />
     </Screen>
   );

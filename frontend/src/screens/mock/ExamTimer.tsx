@@ -8,7 +8,7 @@ import { useStores } from '@/store/StoresContext';
 const TICK_INTERVAL_MS = 500;
 const WARNING_SECONDS = 5 * 60;
 
-export function ExamTimer({ exam, onExpire }: { exam: MockExam; onExpire: () => void }) {
+export function ExamTimer({ exam }: { exam: MockExam }) {
   const { t } = useTranslation();
   const { clock } = useStores().services;
   const [now, setNow] = useState(clock.getNow);
@@ -18,9 +18,6 @@ export function ExamTimer({ exam, onExpire }: { exam: MockExam; onExpire: () => 
     const timer = setInterval(() => setNow(clock.getNow()), TICK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [clock]);
-  useEffect(() => {
-    if (seconds === 0) onExpire();
-  }, [onExpire, seconds]);
 
   const color = seconds <= WARNING_SECONDS ? 'red' : 'text';
   const minutes = Math.floor(seconds / 60);

@@ -18,6 +18,7 @@ import {
 } from '@/components/ui';
 import type { CatalogSubject } from '@/domain/catalog';
 import { gradeItems, type MockExam } from '@/domain/mockExam';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { QuestionWithPassage } from '@/hooks/useContent';
 import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
 import { useStores } from '@/store/StoresContext';
@@ -64,6 +65,7 @@ export function MockPaper({ subject, exam, questions }: MockPaperProps) {
   const items = gradeItems(exam, questions);
   const index = Math.min(exam.currentIndex, items.length - 1);
   const item = items[index];
+  useAnnouncement(t('mock.questionNumber', { number: index + 1 }));
   if (!item) return <NotFoundState />;
 
   const { question, sectionNumber, points } = item;
@@ -81,7 +83,7 @@ export function MockPaper({ subject, exam, questions }: MockPaperProps) {
       header={
         <TopBar icon="close">
           <Column isFlexible isCentered>
-            <ExamTimer exam={exam} onExpire={submitExam} />
+            <ExamTimer exam={exam} />
           </Column>
           <IconButton
             icon="grid"

@@ -1,7 +1,6 @@
-import { convertMarkupToText } from '@konin-biyori/markup';
+import { getImageName } from '@konin-biyori/api-contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { BookmarkButton } from '@/components/BookmarkButton';
 import { prepareFormulas } from '@/components/markup/formulaCache';
@@ -13,6 +12,7 @@ import {
   type QuizSession,
 } from '@/domain/quizSession';
 import type { QuestionWithPassage } from '@/hooks/useContent';
+import { useFigure } from '@/hooks/useFigure';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
 import { useStores } from '@/store/StoresContext';
@@ -57,6 +57,8 @@ export function QuestionRun({ session, question, items }: QuestionRunProps) {
   const nextQuestion = items.questions[session.itemIds[session.currentIndex + 1] ?? ''];
 
   useActiveTime(session);
+  // Loaded ahead, so that the next question's choices do not move when its figure appears.
+  useFigure(nextQuestion?.imageUrl ? getImageName(nextQuestion.imageUrl) : null);
   useEffect(
     () =>
       prepareFormulas([
@@ -71,9 +73,6 @@ export function QuestionRun({ session, question, items }: QuestionRunProps) {
     const { isCorrect } = gradeChoice(question, choice);
     quizzes.answerQuestion(sessionKey, question, choice);
     playHaptic(isCorrect ? 'success' : 'error');
-    AccessibilityInfo.announceForAccessibility(
-      `${t(isCorrect ? 'quiz.correct' : 'quiz.wrong')}. ${convertMarkupToText(question.explanation)}`,
-    );
   }
 
   const footer = isCurrentAnswered(session) ? (

@@ -1,11 +1,11 @@
 import type { Word } from '@konin-biyori/api-contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { StateMessage } from '@/components/StateMessage';
 import { Button, Row, Screen } from '@/components/ui';
 import { getSessionKey, type QuizSession } from '@/domain/quizSession';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHaptics } from '@/hooks/useHaptics';
 import { navigateBack } from '@/lib/navigation';
 import { useStores } from '@/store/StoresContext';
@@ -27,10 +27,9 @@ export function WordRun({ session, word }: { session: QuizSession; word: Word })
   const header = <QuizTopBar session={session} />;
   useActiveTime(session);
 
-  function revealWord() {
-    setRevealedId(word.id);
-    AccessibilityInfo.announceForAccessibility(word.meaning);
-  }
+  const isRevealed = revealedId === word.id;
+  const revealWord = () => setRevealedId(word.id);
+  useAnnouncement(isRevealed ? word.meaning : word.headword);
 
   function markWord(isKnown: boolean) {
     playHaptic('selection');
@@ -57,7 +56,6 @@ export function WordRun({ session, word }: { session: QuizSession; word: Word })
     );
   }
 
-  const isRevealed = revealedId === word.id;
   const footer = isRevealed ? (
     <Row gap="md">
       <Button

@@ -22,18 +22,23 @@ export function ReviewRow({ entry, wrongCount }: { entry: ReviewEntry; wrongCoun
   const word = row && 'headword' in row ? row : null;
   const date = formatRelativeDate(formatLocalDate(time));
 
+  const history =
+    wrongCount > 0 ? `${date} · ${t('review.wrongCount', { count: wrongCount })}` : date;
+  const text = question
+    ? convertMarkupToText(question.stem)
+    : word && `${word.headword}, ${word.meaning}`;
+
   return (
     <Touchable
-      label={
-        question ? convertMarkupToText(question.stem) : (word?.headword ?? t('common.loading'))
-      }
+      label={text ?? t('common.loading')}
+      accessibilityHint={`${entry.subject.name}, ${history}`}
       onPress={() => router.push(topic ? `/question/${itemId}` : `/word/${itemId}`)}
     >
       <Card gap="sm">
         <Row isSpread>
           <LocationTag location={entry} />
           <Text variant="detail" color="tertiary">
-            {wrongCount > 0 ? `${date} · ${t('review.wrongCount', { count: wrongCount })}` : date}
+            {history}
           </Text>
         </Row>
         {question && <MarkupPreview source={question.stem} />}

@@ -64,13 +64,13 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }) 
     );
   return (
     <ListBody
-      key={term}
+      key={`${term}/${entries.length}`}
       data={entries}
       keyExtractor={({ id }) => id}
       ItemSeparatorComponent={CardSeparator}
       ListHeaderComponent={
         <>
-          <Text variant="detail" color="tertiary" aria-live="polite">
+          <Text variant="detail" color="tertiary" accessibilityLiveRegion="polite">
             {t('search.resultCount', { count: entries.length })}
           </Text>
           <CardSeparator />

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { openSettings } from 'expo-linking';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Divided, OutcomeNotice, useToast } from '@/components/ui';
@@ -14,19 +15,20 @@ export function ReminderRow() {
   const { preferences, services } = useStores();
   const showToast = useToast();
 
+  const reminderHour = usePreference('reminderHour');
+
+  // Scheduling here also renews the notification's text after a change of language.
+  useEffect(() => {
+    if (reminderHour === null) return;
+    services.reminders
+      .scheduleDaily({ hour: reminderHour, title: t('study.todayTitle'), body: t('reminder.body') })
+      .catch(() => showToast(t('reminder.failed')));
+  }, [reminderHour, services, showToast, t]);
+
   /** Permission is asked for only when the reminder is turned on. */
   async function setReminder(hour: number | null) {
-    const { reminders } = services;
-    if (hour === null) {
-      await reminders.cancelDaily();
-    } else {
-      if (!(await reminders.requestPermission(t('reminder.title')))) return 'refused';
-      await reminders.scheduleDaily({
-        hour,
-        title: t('study.todayTitle'),
-        body: t('reminder.body'),
-      });
-    }
+    if (hour === null) await services.reminders.cancelDaily();
+    else if (!(await services.reminders.requestPermission(t('reminder.title')))) return 'refused';
     preferences.update({ reminderHour: hour });
     return 'saved';
   }
@@ -45,7 +47,7 @@ export function ReminderRow() {
           { value: null, label: t('reminder.off') },
           ...REMINDER_HOURS.map((hour) => ({ value: hour, label: `${hour}:00` })),
         ]}
-        value={usePreference('reminderHour')}
+        value={reminderHour}
         onChange={change.mutate}
       />
       {change.data === 'refused' && (

@@ -1,12 +1,15 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Column, Heading, RingMeter, Row, Text } from '@/components/ui';
 import { toDayNumber } from '@/domain/calendar';
-import type { CatalogSubject } from '@/domain/catalog';
+
 import { recommendQuiz } from '@/domain/recommendedQuiz';
 import { calculatePercent } from '@/domain/scores';
+import { useSubjectAccess } from '@/hooks/useContent';
 import { useProgressSummary } from '@/hooks/useFocusedStore';
+import { useOrderedSubjects } from '@/hooks/useOrderedSubjects';
 import { openQuiz, useQuizLauncher, useSavedQuizzes } from '@/hooks/useQuizLauncher';
 import { useTargetSitting } from '@/hooks/useTargetSitting';
 import { usePreference, useToday } from '@/store/StoresContext';
@@ -34,20 +37,32 @@ function GoalRing({ answerCount }: { answerCount: number }) {
   );
 }
 
+function useRecommendation(today: number) {
+  const summary = useProgressSummary();
+  const { chosenSubjects, foundationSubjects } = useOrderedSubjects();
+  const canOpen = useSubjectAccess();
+  const sitting = useTargetSitting();
+  return useMemo(
+    () =>
+      recommendQuiz({
+        subjects: [...chosenSubjects, ...foundationSubjects.filter(canOpen)],
+        answers: summary.answers,
+        today,
+        examDay: sitting ? toDayNumber(sitting.date) : null,
+      }),
+    [canOpen, chosenSubjects, foundationSubjects, sitting, summary, today],
+  );
+}
+
 /** Today's ten, and the daily goal. */
-export function RecommendedQuizCard({ subjects }: { subjects: CatalogSubject[] }) {
+export function RecommendedQuizCard() {
   const { t } = useTranslation();
-  const { answers, dailyCounts } = useProgressSummary();
+  const { dailyCounts } = useProgressSummary();
   const startQuiz = useQuizLauncher();
   const [savedQuiz] = useSavedQuizzes('recommended');
-  const sitting = useTargetSitting();
+
   const today = toDayNumber(useToday());
-  const { dueIds, newIds } = recommendQuiz({
-    subjects,
-    answers,
-    today,
-    examDay: sitting ? toDayNumber(sitting.date) : null,
-  });
+  const { dueIds, newIds } = useRecommendation(today);
   const itemIds = [...dueIds, ...newIds];
 
   function describeQuiz(): string {

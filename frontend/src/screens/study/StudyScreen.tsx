@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps, Column, Heading, Row, Screen } from '@/components/ui';
 import { CardSeparator, ListBody } from '@/components/ui/ListBody';
 import type { CatalogSubject } from '@/domain/catalog';
-import { useSubjectAccess } from '@/hooks/useContent';
+
 import { useOrderedSubjects } from '@/hooks/useOrderedSubjects';
 import { MIN_TARGET_SIZE, space } from '@/theme';
 
@@ -18,7 +18,7 @@ type Section = { title: string; subjects: CatalogSubject[]; link?: ButtonProps }
 
 export function StudyScreen() {
   const { t } = useTranslation();
-  const canOpen = useSubjectAccess();
+
   const { chosenSubjects, otherSubjects, foundationSubjects } = useOrderedSubjects();
   const sections: Section[] = [
     {
@@ -46,9 +46,7 @@ export function StudyScreen() {
           <Column gap="md" style={styles.header}>
             <StudyHeader />
             <ApplicationNotice />
-            <RecommendedQuizCard
-              subjects={[...chosenSubjects, ...foundationSubjects.filter(canOpen)]}
-            />
+            <RecommendedQuizCard />
             <SetupCard />
           </Column>
         }

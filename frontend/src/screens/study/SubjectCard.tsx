@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -23,9 +24,10 @@ import { getSubjectHue, space } from '@/theme';
 export function SubjectCard({ subject }: { subject: CatalogSubject }) {
   const { t } = useTranslation();
   const isUnlocked = useSubjectAccess()(subject);
-  const { correctCount, itemCount, percent } = calculateSubjectScore(
-    subject,
-    useProgressSummary().answers,
+  const summary = useProgressSummary();
+  const { correctCount, itemCount, percent } = useMemo(
+    () => calculateSubjectScore(subject, summary.answers),
+    [subject, summary],
   );
   const hue = getSubjectHue(subject);
 

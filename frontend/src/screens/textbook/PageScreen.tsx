@@ -22,6 +22,7 @@ import {
 } from '@/components/ui';
 import type { CatalogSubject } from '@/domain/catalog';
 import { calculatePercent } from '@/domain/scores';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useContentRows } from '@/hooks/useContent';
 import { useStores } from '@/store/StoresContext';
 import { getSubjectHue } from '@/theme';
@@ -39,6 +40,7 @@ function PageReader({ subject, pageId }: { subject: CatalogSubject; pageId: stri
     preferences.update({ lastPageIds: { ...preferences.value.lastPageIds, [subject.id]: pageId } });
   }, [pageId, preferences, subject.id]);
   useEffect(() => prepareFormulas([nextPage?.body ?? '']), [nextPage]);
+  useAnnouncement(page?.title);
 
   if (!query.data) return <PendingContent query={query} />;
   if (!page) return <NotFoundState />;

@@ -92,7 +92,7 @@ function QuizSetup({ subject, topic }: { subject: CatalogSubject; topic: Catalog
           {count === 0 ? (
             <Notice icon="circle" hue="green" message={t('setup.noMatches')} />
           ) : (
-            <Text variant="detail" color="secondary" isCentered aria-live="polite">
+            <Text variant="detail" color="secondary" isCentered accessibilityLiveRegion="polite">
               {t('setup.matches', { count, length: getQuizLength(count, options) })}
             </Text>
           )}

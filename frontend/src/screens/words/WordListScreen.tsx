@@ -84,6 +84,7 @@ function WordList({ subject, allWords }: { subject: CatalogSubject; allWords: Wo
     >
       {words.length > 0 ? (
         <ListBody
+          key={`${filterName}/${deferredQuery}`}
           data={words}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={

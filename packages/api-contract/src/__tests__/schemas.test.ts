@@ -39,3 +39,12 @@ test.each([
 ])('locates %s in "%s"', (headword, example, expected) => {
   expect(findHeadwordRange({ headword, example })).toEqual(expected);
 });
+
+test.each([
+  'today',
+  '2027-02-30T00:00:00Z',
+  '1970-01-01T00:00:00+23:59',
+  '9999-12-31T23:59:59-01:00',
+])('rejects the timestamp %s', (value) => {
+  expect(timestampSchema.safeParse(value).success).toBe(false);
+});
