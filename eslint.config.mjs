@@ -93,8 +93,4 @@ export default defineConfig(
       ],
     },
   },
-  {
-    files: ['tests/*.js', 'tests/benchmarks/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
-  },
 );

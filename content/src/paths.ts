@@ -6,6 +6,6 @@ export const DATA_DIRECTORY = fileURLToPath(new URL('../data', import.meta.url))
 export const DRAFTS_DIRECTORY = fileURLToPath(new URL('../drafts', import.meta.url));
 export const CACHE_DIRECTORY = fileURLToPath(new URL('../.cache', import.meta.url));
 
-export const FONT_FILE = createRequire(import.meta.url).resolve(
-  '@expo-google-fonts/m-plus-1p/400Regular/MPLUS1p_400Regular.ttf',
-);
+const require = createRequire(import.meta.url);
+export const FONT_FILE =
+  require.resolve('@expo-google-fonts/m-plus-1p/400Regular/MPLUS1p_400Regular.ttf');

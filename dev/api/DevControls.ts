@@ -12,7 +12,7 @@ const NETWORK_MODES = [
   'drop-request',
   'drop-response',
 ] as const;
-export type NetworkMode = (typeof NETWORK_MODES)[number];
+type NetworkMode = (typeof NETWORK_MODES)[number];
 
 /** The state behind the control page. */
 export class DevControls {

@@ -6,7 +6,8 @@ import { expect, test } from 'vitest';
 
 import { describeContract } from './describeContract';
 import { createRequester } from '../support/apiClient';
-import { createFixtureBank, createNumberedQuestion, PNG_BYTES } from '../support/fixtureBank';
+import { createFixtureBank, createNumberedQuestion } from '../support/fixtureBank';
+import { PNG_BYTES } from '../support/pngPixel';
 
 // Random text does not compress, so these questions need several pages.
 const bank = createFixtureBank();

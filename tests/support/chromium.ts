@@ -5,7 +5,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { LaunchOptions, Page } from '@playwright/test';
 import { chunk } from 'es-toolkit';
 
-import { PNG_BYTES } from './fixtureBank';
+import { PNG_BYTES } from './pngPixel';
 import type { TestDevice } from './testDevice';
 
 function findChromium(): string {

@@ -11,10 +11,7 @@ import { range } from 'es-toolkit';
 
 import { createQuestion, createSubject, createTopic } from '@/domain/__tests__/factories';
 
-export const PNG_BYTES = Buffer.from(
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAQAAAC1HAwCAAAAC0lEQVR42mNkYAAAAAYAAjCB0C8AAAAASUVORK5CYII=',
-  'base64',
-);
+import { PNG_BYTES } from './pngPixel';
 
 const SUBJECTS: Partial<Subject>[] = [
   {

@@ -4,7 +4,7 @@ import type { KeyValueStorage, Services } from '@/services/types';
 import { createStores, type Stores } from '@/store/createStores';
 
 import { createFakeBilling } from '../../dev/client/fakeBilling';
-import { PNG_BYTES } from './fixtureBank';
+import { PNG_BYTES } from './pngPixel';
 
 function createMemoryStorage(values: Map<string, string>): KeyValueStorage {
   return {

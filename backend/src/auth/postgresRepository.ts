@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
@@ -10,12 +11,24 @@ function isLoginIdConflict(error: unknown): boolean {
   return cause instanceof DatabaseError && cause.constraint === 'users_login_id_key';
 }
 
-export function createPostgresAuthRepository(database: Database): AuthRepository {
-  const selectToken = database
-    .select({ userId: tokens.userId })
+/** Looks up the tokens of concurrent requests in one query. It caches nothing, so revocation is immediate. */
+function createUserIdLoader(database: Database) {
+  const selectTokens = database
+    .select()
     .from(tokens)
-    .where(eq(tokens.hash, sql.placeholder('tokenHash')))
-    .prepare('select_token');
+    .where(sql`${tokens.hash} = ANY(${sql.placeholder('hashes')})`)
+    .prepare('select_tokens');
+  return new DataLoader(
+    async (hashes: readonly string[]) => {
+      const rows = await selectTokens.execute({ hashes });
+      return hashes.map((hash) => rows.find((row) => row.hash === hash)?.userId);
+    },
+    { cache: false, maxBatchSize: 100, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
+  );
+}
+
+export function createPostgresAuthRepository(database: Database): AuthRepository {
+  const userIdLoader = createUserIdLoader(database);
 
   return {
     createUser: (userId, tokenHash) =>
@@ -64,10 +77,7 @@ export function createPostgresAuthRepository(database: Database): AuthRepository
         .where(and(eq(users.id, id), eq(users.passwordHash, passwordHash ?? '')));
     },
 
-    async findUserIdByToken(tokenHash) {
-      const [token] = await selectToken.execute({ tokenHash });
-      return token?.userId;
-    },
+    findUserIdByToken: (tokenHash) => userIdLoader.load(tokenHash),
 
     addToken: ({ id, passwordHash }, tokenHash) =>
       database.transaction(async (transaction) => {

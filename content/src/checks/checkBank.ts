@@ -8,7 +8,7 @@ import { checkQuestion } from './checkQuestion';
 import { checkReferences } from './checkReferences';
 import { checkTextbookPage } from './checkTextbookPage';
 import { checkWords } from './checkWords';
-import { groupBy } from './groupBy';
+import { groupBy } from 'es-toolkit';
 import { hasPassedReview, listReviewItems } from '../review/reviewItems';
 
 function checkReviews(bank: Bank): Fault[] {
@@ -26,11 +26,11 @@ export function checkBank(bank: Bank, isSelected: (file: string) => boolean = ()
   }
 
   const selectedQuestions = bank.questions.filter(({ file }) => isSelected(file));
-  const distributionFaults = [...groupBy(selectedQuestions, ({ subjectId }) => subjectId)].flatMap(
-    ([subjectId, entries]) =>
-      checkDistribution(entries.map(({ row }) => row)).map((message) =>
-        createFault({ ...entries[0], id: subjectId }, message),
-      ),
+  // A subject's fault is reported at its first question.
+  const distributionFaults = Object.values(
+    groupBy(selectedQuestions, ({ subjectId }) => subjectId),
+  ).flatMap((entries) =>
+    checkRows(entries.slice(0, 1), () => checkDistribution(entries.map(({ row }) => row))),
   );
   const figureFaults = bank.figures.flatMap(({ file, ownerId, svg }) =>
     checkFigure(svg).map((message) => ({ file, line: 1, id: ownerId, message })),

@@ -1,13 +1,15 @@
 import type { Question } from '@konin-biyori/api-contract';
+import { range } from 'es-toolkit';
 
 import { measureTextLength } from './checkQuestion';
 
 const MIN_MEDIAN_EXPLANATION_LENGTH = 90;
-const KEY_POSITION_PERCENT = { min: 20, max: 30 };
+/** How far a position's share of the keys may be from an equal share, in percentage points. */
+const KEY_POSITION_TOLERANCE = 5;
 const MAX_LENGTH_BIAS_PERCENT = 32;
 const MIN_AVERAGE_CHOICE_LENGTH = 12;
 /** A percentage of fewer questions than this says nothing about bias. */
-const MIN_SAMPLE_SIZE = 20;
+const MIN_SAMPLE_SIZE = 16;
 
 function calculatePercent<Item>(items: Item[], isCounted: (item: Item) => boolean): number {
   return items.length === 0 ? 0 : (items.filter(isCounted).length * 100) / items.length;
@@ -24,8 +26,18 @@ function measureChoices({ choices, correctIndex }: Question) {
   };
 }
 
+/** The percentage of keys at each position, as a list of one, or none if the sample is too small. */
+function measureKeyPositions(questions: Question[], choiceCount: number): number[][] {
+  const sample = questions.filter(({ choices }) => choices.length === choiceCount);
+  if (sample.length < MIN_SAMPLE_SIZE) return [];
+  return [
+    range(choiceCount).map((index) =>
+      calculatePercent(sample, ({ correctIndex }) => correctIndex === index),
+    ),
+  ];
+}
+
 export function measureDistribution(questions: Question[]) {
-  const fourChoiceQuestions = questions.filter(({ choices }) => choices.length === 4);
   const longChoiceSets = questions
     .map(measureChoices)
     .filter(({ averageLength }) => averageLength >= MIN_AVERAGE_CHOICE_LENGTH);
@@ -34,9 +46,8 @@ export function measureDistribution(questions: Question[]) {
     .sort((first, second) => first - second);
   return {
     medianExplanationLength: explanationLengths[Math.floor(questions.length / 2)] ?? 0,
-    fourChoiceCount: fourChoiceQuestions.length,
-    keyPositionPercents: [0, 1, 2, 3].map((index) =>
-      calculatePercent(fourChoiceQuestions, ({ correctIndex }) => correctIndex === index),
+    keyPositionPercents: [4, 5].flatMap((choiceCount) =>
+      measureKeyPositions(questions, choiceCount),
     ),
     longChoiceCount: longChoiceSets.length,
     lengthBiasPercents: {
@@ -55,9 +66,10 @@ export function checkDistribution(questions: Question[]): string[] {
       `median explanation length must be at least ${MIN_MEDIAN_EXPLANATION_LENGTH}, measured ${distribution.medianExplanationLength}`,
     );
   }
-  if (distribution.fourChoiceCount >= MIN_SAMPLE_SIZE) {
-    const { min, max } = KEY_POSITION_PERCENT;
-    distribution.keyPositionPercents.forEach((percent, index) => {
+  for (const percents of distribution.keyPositionPercents) {
+    const min = 100 / percents.length - KEY_POSITION_TOLERANCE;
+    const max = 100 / percents.length + KEY_POSITION_TOLERANCE;
+    percents.forEach((percent, index) => {
       if (percent >= min && percent <= max) return;
       messages.push(
         `key position ${index + 1} must hold ${min}-${max}% of keys, measured ${percent.toFixed(1)}%`,

@@ -1,12 +1,12 @@
 import { CONTENT_KINDS } from '@konin-biyori/api-contract';
 
-import { groupBy } from './groupBy';
+import { groupBy } from 'es-toolkit';
 import { listFiles } from '../load/files';
 import { type Bank, createFault, type Fault, type SourceLocation } from '../load/types';
 
 function checkUniqueIds(bank: Bank): Fault[] {
   const locations = CONTENT_KINDS.flatMap((kind): SourceLocation[] => bank[kind]);
-  return [...groupBy(locations, ({ id }) => id).values()]
+  return Object.values(groupBy(locations, ({ id }) => id))
     .filter((group) => group.length > 1)
     .flat()
     .map((location) => createFault(location, 'id must be unique across all content'));

@@ -1,7 +1,7 @@
 import { findHeadwordRange, type Word } from '@konin-biyori/api-contract';
 
 import { checkGlyphs } from './checkMarkup';
-import { groupBy } from './groupBy';
+import { groupBy } from 'es-toolkit';
 import { createFault, type Entry, type Fault } from '../load/types';
 
 const MAX_SHARED_OPENING_COUNT = 6;
@@ -37,7 +37,7 @@ export function checkWords(words: Entry<Word>[]): Fault[] {
     checkWord(entry.row).map((message) => createFault(entry, message)),
   );
   for (const { name, getKey, maxCount } of REPETITION_LIMITS) {
-    for (const [key, group] of groupBy(words, ({ row }) => getKey(row))) {
+    for (const [key, group] of Object.entries(groupBy(words, ({ row }) => getKey(row)))) {
       const message = `${name} "${key}" may occur ${maxCount} time(s), found ${group.length}`;
       faults.push(...group.slice(maxCount).map((entry) => createFault(entry, message)));
     }

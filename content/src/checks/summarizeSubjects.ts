@@ -1,5 +1,5 @@
 import { measureDistribution } from './checkDistribution';
-import { groupBy } from './groupBy';
+import { groupBy } from 'es-toolkit';
 import type { Bank } from '../load/types';
 import { getRecordFile, readRecords } from '../review/reviewRecords';
 
@@ -10,24 +10,28 @@ export function summarizeSubjects(bank: Bank, isSelected: (file: string) => bool
   );
   const selectedEntries = bank.questions.filter(({ file }) => isSelected(file));
 
-  return [...groupBy(selectedEntries, ({ subjectId }) => subjectId)].map(([subjectId, entries]) => {
-    const questions = entries.map(({ row }) => row);
-    const examLevelQuestions = questions.filter(({ topicId }) => examTopicIds.has(topicId));
-    const recordFiles = new Set(entries.map((entry) => getRecordFile(bank, entry)));
-    const rejectedIds = [...recordFiles]
-      .flatMap(readRecords)
-      .filter(({ status }) => status === 'mismatch' || status === 'flagged')
-      .map(({ id }) => id);
-    const distribution = measureDistribution(questions);
-    const { longest, shortest } = distribution.lengthBiasPercents;
-    return [
-      `${subjectId}: ${questions.length} questions`,
-      `${questions.filter(({ imageUrl }) => imageUrl).length} with a figure`,
-      `exam format ${examLevelQuestions.filter(({ format }) => format === 'exam').length}/${examLevelQuestions.length}`,
-      `key positions ${distribution.keyPositionPercents.map(Math.round).join('/')}%`,
-      `key longest ${Math.round(longest)}% and shortest ${Math.round(shortest)}% of ${distribution.longChoiceCount}`,
-      `median explanation ${distribution.medianExplanationLength}`,
-      `${new Set(rejectedIds).size} rejected in review`,
-    ].join(', ');
-  });
+  return Object.entries(groupBy(selectedEntries, ({ subjectId }) => subjectId)).map(
+    ([subjectId, entries]) => {
+      const questions = entries.map(({ row }) => row);
+      const examLevelQuestions = questions.filter(({ topicId }) => examTopicIds.has(topicId));
+      const recordFiles = new Set(entries.map((entry) => getRecordFile(bank, entry)));
+      const rejectedIds = [...recordFiles]
+        .flatMap(readRecords)
+        .filter(({ status }) => status === 'mismatch' || status === 'flagged')
+        .map(({ id }) => id);
+      const distribution = measureDistribution(questions);
+      const { longest, shortest } = distribution.lengthBiasPercents;
+      return [
+        `${subjectId}: ${questions.length} questions`,
+        `${questions.filter(({ imageUrl }) => imageUrl).length} with a figure`,
+        `exam format ${examLevelQuestions.filter(({ format }) => format === 'exam').length}/${examLevelQuestions.length}`,
+        ...distribution.keyPositionPercents.map(
+          (percents) => `key positions ${percents.map(Math.round).join('/')}%`,
+        ),
+        `key longest ${Math.round(longest)}% and shortest ${Math.round(shortest)}% of ${distribution.longChoiceCount}`,
+        `median explanation ${distribution.medianExplanationLength}`,
+        `${new Set(rejectedIds).size} rejected in review`,
+      ].join(', ');
+    },
+  );
 }

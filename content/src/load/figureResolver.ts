@@ -6,7 +6,7 @@ import { listImageNames } from '@konin-biyori/markup';
 import { hashText, readTextFile } from './files';
 import type { Bank } from './types';
 
-export type FigureOwner = { id: string; subjectId: string; unitId: string };
+type FigureOwner = { id: string; subjectId: string; unitId: string };
 
 /** Adds the SVG file `fileName` to `bank.figures` and returns the name of its PNG. */
 export function resolveFigure(bank: Bank, owner: FigureOwner, fileName: string): string {

@@ -29,7 +29,7 @@ export function ResultHeading({ score, maxScore, unit, title, detail }: ResultHe
         </RingMeter>
       </Column>
       <Column>
-        <Heading variant="headline" isCentered>
+        <Heading variant="headline" maxScale={1.1} isCentered>
           {title}
         </Heading>
         <Text variant="detail" color="tertiary" isCentered>

@@ -58,7 +58,7 @@ export function ScoreCard({ subject, title, detail, score }: ScoreCardProps) {
         metrics={[
           { label: t('score.correct'), value: correctCount },
           { label: t('score.wrong'), value: wrongCount },
-          { label: t('score.unanswered'), value: itemCount - correctCount - wrongCount },
+          { label: t('score.remaining'), value: itemCount - correctCount - wrongCount },
         ]}
       />
     </Card>

@@ -26,7 +26,7 @@ export type Catalog = {
   locate: (id: string) => ItemLocation | undefined;
 };
 
-export type CatalogSource = Pick<Catalog, 'version' | 'releaseId' | 'examSittings'> & {
+type CatalogSource = Pick<Catalog, 'version' | 'releaseId' | 'examSittings'> & {
   subjects: Subject[];
   topics: Topic[];
   getQuestionIds: (topicId: string) => string[];

@@ -14,7 +14,8 @@ export function listReviewEntries(
   const entries: ReviewEntry[] = [];
   function addEntry(itemId: string, time: number) {
     const location = catalog.locate(itemId);
-    if (location && canOpen(location.subject)) entries.push({ ...location, itemId, time });
+    if (location && canOpen(location.subject))
+      entries.push({ subject: location.subject, topic: location.topic, itemId, time });
   }
 
   if (listName === 'wrong') {

@@ -2,7 +2,7 @@ import type { TextSegment } from '@konin-biyori/markup';
 
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
-export type TextMatch = { before: string; match: string; after: string };
+type TextMatch = { before: string; match: string; after: string };
 
 /** Removes the differences of width, letter case, kana script and spacing. Never display the result. */
 function normalizeSearchText(text: string): string {

@@ -1,7 +1,7 @@
 import type { Question, TextbookPage, Word } from '@konin-biyori/api-contract';
 import { listTextSegments, type TextSegment } from '@konin-biyori/markup';
 
-export type SearchableRow = Question | Word | TextbookPage;
+type SearchableRow = Question | Word | TextbookPage;
 
 /** The text of a row that search looks through. */
 export function listSearchSegments(row: SearchableRow): TextSegment[] {

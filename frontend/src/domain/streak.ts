@@ -23,7 +23,7 @@ export function calculateStreak(dailyCounts: DailyCounts, today: string) {
   return { currentDays, longestDays, totalDays: days.length };
 }
 
-export type DailyCount = { date: string; count: number };
+type DailyCount = { date: string; count: number };
 
 /** The answer counts of the `dayCount` days that end today, oldest first. */
 export function listRecentCounts(

@@ -34,7 +34,7 @@ export const journalHeaderSchema = z.object({
   snapshot: z.object({ recordCount: z.number(), partCount: z.number() }),
   sync: syncStateSchema,
 });
-export type JournalHeader = z.infer<typeof journalHeaderSchema>;
+type JournalHeader = z.infer<typeof journalHeaderSchema>;
 
 export const EMPTY_JOURNAL_HEADER: JournalHeader = {
   generation: 0,

@@ -7,7 +7,7 @@ import { SignInRequiredError } from './identity';
 const FIRST_RETRY_DELAY_MS = 4000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
-export type TaskOutcome = 'succeeded' | 'offline' | 'failed' | 'signInRequired';
+type TaskOutcome = 'succeeded' | 'offline' | 'failed' | 'signInRequired';
 
 /** Doubles with each failure. `jitter`, in [0, 1), spreads devices over the second half of the delay. */
 export function getRetryDelayMs(failureCount: number, jitter: number, retryAfterMs = 0): number {

@@ -34,7 +34,9 @@ const mathDocument = new HTMLDocument(adaptor.parse(''), adaptor, {
 
 /** Typesets TeX (base and ams) as one SVG path. Throws when `tex` is invalid. */
 export function typesetFormula(tex: string, isDisplay: boolean): TypesetFormula {
-  const container = mathDocument.convert(tex, { display: isDisplay }) as LiteElement;
+  // After `\ ` MathJax spaces a minus sign as a subtraction; after `\;` it does not.
+  const source = tex.replace(/\\./g, (command) => (command === '\\ ' ? '\\;' : command));
+  const container = mathDocument.convert(source, { display: isDisplay }) as LiteElement;
   const root = adaptor.firstChild(container) as LiteElement;
   const [minX = 0, minY = 0, boxWidth = 0, boxHeight = 0] = getNumbers(root, 'viewBox');
   const top = minY - VERTICAL_PADDING;

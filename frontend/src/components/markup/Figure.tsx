@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: radius.card,
     paddingHorizontal: space.xs,
-    paddingTop: space.xxl,
+    paddingTop: space.xxl + space.xs,
     paddingBottom: space.md,
   },
   image: { width: '100%', maxWidth: 460 },

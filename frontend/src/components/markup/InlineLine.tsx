@@ -11,7 +11,7 @@ import {
 } from '@/theme';
 
 import { Formula } from './Formula';
-import { groupUnbreakableInlines } from './lineBreaking';
+import { bindUnit, groupUnbreakableInlines } from './lineBreaking';
 
 export const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
@@ -87,8 +87,12 @@ export function InlineLine({ inlines, variant, isCentered }: InlineLineProps) {
 
   if (!inlines.some(({ type }) => VIEW_TYPES.includes(type))) {
     return (
-      <Text allowFontScaling={false} style={[font, isCentered && styles.centeredText]}>
-        {inlines.map((inline, index) => renderText(inline, font, index))}
+      <Text
+        allowFontScaling={false}
+        lineBreakStrategyIOS="standard"
+        style={[font, isCentered && styles.centeredText]}
+      >
+        {inlines.map((inline, index) => renderText(bindUnit(inline), font, index))}
       </Text>
     );
   }
@@ -98,9 +102,14 @@ export function InlineLine({ inlines, variant, isCentered }: InlineLineProps) {
       accessible
       role="group"
       aria-label={convertInlinesToText(inlines)}
-      style={[styles.group, styles.wrapping, isCentered && styles.centeredRow]}
+      style={[
+        styles.group,
+        styles.wrapping,
+        { minHeight: font.lineHeight },
+        isCentered && styles.centeredRow,
+      ]}
     >
-      {groupUnbreakableInlines(inlines).map((group, groupIndex) =>
+      {groupUnbreakableInlines(inlines.map(bindUnit)).map((group, groupIndex) =>
         group.length === 1 && group[0] ? (
           renderInline(group[0], font, groupIndex)
         ) : (
@@ -118,7 +127,7 @@ const styles = StyleSheet.create({
   underlined: { textDecorationLine: 'underline' },
   code: { fontFamily: MONOSPACE_FONT },
   group: { flexDirection: 'row', alignItems: 'baseline', maxWidth: '100%' },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
   centeredText: { textAlign: 'center' },
   centeredRow: { justifyContent: 'center' },
   ruby: { alignItems: 'center' },

@@ -16,11 +16,11 @@ function BlockView({ block, variant }: { block: Block; variant: TextVariant }) {
   switch (block.type) {
     case 'paragraph':
       return (
-        <View>
+        <Column gap="xs">
           {block.lines.map((inlines, index) => (
             <InlineLine key={index} inlines={inlines} variant={variant} />
           ))}
-        </View>
+        </Column>
       );
     case 'heading':
       return (
@@ -64,7 +64,7 @@ function BlockView({ block, variant }: { block: Block; variant: TextVariant }) {
       return (
         <View style={[styles.box, { backgroundColor: colors.card, borderColor: colors.divider }]}>
           <SidewaysScroll>
-            <Text variant="detail" style={styles.code}>
+            <Text variant="cell" style={styles.code}>
               {block.text}
             </Text>
           </SidewaysScroll>

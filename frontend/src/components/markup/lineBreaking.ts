@@ -6,7 +6,7 @@ const CLOSING =
 
 /** A Latin word, or a few Japanese characters, with the punctuation that must stay beside it. */
 const FRAGMENT_PATTERN = new RegExp(
-  `[${OPENING}]*(?:[!-~°-ɏ⁰-₎’]{1,24}|[一-龯]{1,2}|[ぁ-ヶ]{1,2}|[^])[${CLOSING}]{0,4}`,
+  `[${OPENING}]*(?: ?[!-~\u00a0°-ω⁰-₎’]{1,24}|[一-龯]{1,2}|[ぁ-ヶ]{1,2}|[^])[${CLOSING}]{0,4}`,
   'gu',
 );
 
@@ -31,4 +31,10 @@ export function groupUnbreakableInlines(inlines: Inline[]): Inline[][] {
     else groups.push([fragment]);
   }
   return groups;
+}
+
+/** Joins a number to the unit after it with a no-break space. */
+export function bindUnit(inline: Inline): Inline {
+  if (inline.type !== 'text') return inline;
+  return { ...inline, text: inline.text.replace(/(\d) (?=[A-Za-zΩμ℃%])/g, '$1\u00a0') };
 }

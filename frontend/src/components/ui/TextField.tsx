@@ -31,7 +31,7 @@ function Input({ label, style, ...props }: InputProps) {
   );
 }
 
-export type TextFieldProps = InputProps & {
+type TextFieldProps = InputProps & {
   hint?: string;
   error?: string;
   counter?: string;

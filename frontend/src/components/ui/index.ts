@@ -12,6 +12,6 @@ export { Screen, ScrollBody, TopBar } from './Screen';
 export { ConfirmSheet, Sheet } from './Sheet';
 export { Tag } from './Tag';
 export { Heading, Text } from './Text';
-export { SearchField, TextField, type TextFieldProps } from './TextField';
+export { SearchField, TextField } from './TextField';
 export { useToast } from './Toast';
 export { Touchable } from './Touchable';

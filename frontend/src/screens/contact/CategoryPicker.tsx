@@ -9,6 +9,8 @@ import { getFontStyle, radius, space, useTheme } from '@/theme';
 type Category = Feedback['category'];
 
 const IOS_WHEEL_HEIGHT = 120;
+/** The picker's rows have a fixed height. */
+const MAX_FONT_SCALE = 1.4;
 
 export function CategoryPicker({
   value,
@@ -18,8 +20,8 @@ export function CategoryPicker({
   onChange: (value: Category) => void;
 }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { fontFamily, fontSize } = getFontStyle('reading', 1);
+  const { colors, fontScale } = useTheme();
+  const { fontFamily, fontSize } = getFontStyle('reading', Math.min(fontScale, MAX_FONT_SCALE));
   // The picker follows the system's theme, which may differ from the app's.
   const itemStyle = {
     fontFamily,

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Illustration } from '@/components/illustrations/Illustration';
 import { Card, Column, Heading, type IconName, IconTile, Row, Text } from '@/components/ui';
@@ -26,16 +26,17 @@ function Benefit({ icon, title, detail }: { icon: IconName; title: string; detai
 export function PlanBenefits() {
   const { t } = useTranslation();
   const subjects = useOrderedSubjects().foundationSubjects;
+  const hasRoomForDrawing = useWindowDimensions().height >= 700;
   const questionCount = sumBy(subjects, (subject) => listQuestionIds(subject).length);
   const pageCount = sumBy(subjects, ({ pageIds }) => pageIds.length);
   return (
     <Card color="accentTint" style={styles.card}>
       <Column gap="sm" isCentered>
-        <Illustration name="sunrise" width={132} />
-        <Heading variant="headline" isCentered>
+        {hasRoomForDrawing && <Illustration name="sunrise" width={132} />}
+        <Heading variant="headline" maxScale={1.1} isCentered>
           {t('plan.headline')}
           {'\n'}
-          <Text variant="headline" color="indigo">
+          <Text variant="headline" maxScale={1.1} color="indigo">
             {t('plan.headlineAccent')}
           </Text>
         </Heading>

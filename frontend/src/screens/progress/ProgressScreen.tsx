@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Illustration } from '@/components/illustrations/Illustration';
 import { NumberHeadline } from '@/components/NumberHeadline';
@@ -7,6 +8,7 @@ import { Button, Card, Column, Heading, Row, Screen, ScrollBody, Text } from '@/
 import { useSubjectAccess } from '@/hooks/useContent';
 import { useOrderedSubjects } from '@/hooks/useOrderedSubjects';
 import { useStreak } from '@/hooks/useStreak';
+import { useTheme } from '@/theme';
 
 import { DailyCountCard } from './DailyCountCard';
 import { SubjectBarsCard } from './SubjectBarsCard';
@@ -31,6 +33,7 @@ function FirstDayCard() {
 function StreakCard() {
   const { t } = useTranslation();
   const { currentDays, longestDays, totalDays } = useStreak();
+  const hasRoomForDrawing = useWindowDimensions().width / useTheme().fontScale >= 350;
   if (totalDays === 0) return <FirstDayCard />;
   return (
     <Card color="accentTint">
@@ -45,7 +48,7 @@ function StreakCard() {
             {t('progress.streakDetail', { longestDays, totalDays })}
           </Text>
         </Column>
-        <Illustration name="sunrise" width={92} />
+        {hasRoomForDrawing && <Illustration name="sunrise" width={92} />}
       </Row>
     </Card>
   );

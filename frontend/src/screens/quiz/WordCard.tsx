@@ -121,7 +121,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   card: { flex: 1, borderWidth: 2, borderRadius: radius.sheet },
-  cardHeader: { paddingTop: space.md, paddingLeft: space.xl, paddingRight: space.md },
+  cardHeader: {
+    flexWrap: 'nowrap',
+    paddingTop: space.md,
+    paddingLeft: space.xl,
+    paddingRight: space.md,
+  },
   content: { flexGrow: 1, alignItems: 'center', gap: space.md, padding: space.lg },
   front: { flexGrow: 1, justifyContent: 'flex-end', pointerEvents: 'none' },
   back: {

@@ -6,7 +6,6 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    rootDir: path.dirname(__dirname),
     roots: ['<rootDir>/tests', '<rootDir>/frontend/src'],
     testMatch: ['<rootDir>/tests/acceptance/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
