@@ -31,6 +31,7 @@ export default defineConfig(
       'import/internal-regex': '^@/',
     },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-restricted-paths': [
         'error',
         {

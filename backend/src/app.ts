@@ -63,6 +63,11 @@ export async function createApp({
 
   await app.register(rateLimit, {
     max: config.addressRequestsPerMinute,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     errorResponseBuilder: (_, { max, ttl }) =>
       createRateLimitError(`${max} requests a minute`, ttl),
   });

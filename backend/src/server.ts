@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import { destination } from 'pino';
 
 import { createApp } from './app';
 import { parseConfig, parseDatabaseUrl } from './config';
@@ -14,7 +15,13 @@ async function startServer(): Promise<void> {
   await migrateDatabase(databaseUrl);
 
   const database = connectDatabase(databaseUrl, QUERY_TIMEOUT_MS);
-  const app = await createApp({ repositories: createPostgresRepositories(database), config });
+  // Buffered, so that a request costs no system call for its log line. It is flushed on exit.
+  const logStream = destination({ sync: false, minLength: 4096, periodicFlush: 200 });
+  const app = await createApp({
+    repositories: createPostgresRepositories(database),
+    config,
+    logStream,
+  });
   closeWithGrace(async ({ err: error, signal }) => {
     app.log.info({ signal, stack: error?.stack }, 'shutting down');
     await app.close();

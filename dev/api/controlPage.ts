@@ -31,8 +31,9 @@ function isLocalRequest({ socket, headers }: FastifyRequest): boolean {
 
 export async function controlPage(app: FastifyInstance, { controls }: { controls: DevControls }) {
   app.addHook('onRequest', async (request, reply) => {
-    if (!isLocalRequest(request))
+    if (!isLocalRequest(request)) {
       await reply.status(403).send('The control page answers on loopback only.');
+    }
   });
 
   app.get('/dev', (_, reply) => reply.type('text/html').send(renderPage(controls)));

@@ -38,8 +38,9 @@ async function fakeStoreRoutes(
   { controls: { store } }: { controls: DevControls },
 ) {
   app.addHook('onRequest', async () => {
-    if (store.mode === 'failed')
+    if (store.mode === 'failed') {
       throw new ProblemError(503, 'unavailable', 'the store mode is "failed"');
+    }
   });
   app.post('/product', () =>
     store.mode === 'none' ? { status: 'none' } : { status: 'active', product: FAKE_PRODUCT },

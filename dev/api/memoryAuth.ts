@@ -9,8 +9,9 @@ export function createMemoryAuth(onDeleteUser: (userId: string) => void) {
     [...accounts.values()].find((account) => account.loginId === loginId);
 
   function revokeTokens(userId: string): void {
-    for (const [tokenHash, ownerId] of userIdsByToken)
+    for (const [tokenHash, ownerId] of userIdsByToken) {
       if (ownerId === userId) userIdsByToken.delete(tokenHash);
+    }
   }
 
   const repository: AuthRepository = {
@@ -75,5 +76,5 @@ export function createMemoryAuth(onDeleteUser: (userId: string) => void) {
 
     clearFailures: async (key) => void failures.delete(key),
   };
-  return { repository, accounts };
+  return { repository, accounts, userIdsByToken };
 }

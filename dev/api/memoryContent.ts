@@ -20,8 +20,9 @@ export function createMemoryContent(source: ContentSource) {
       .slice(0, 32);
     releases.push({ version, releaseId, publishedAt });
     for (const kind of CONTENT_KINDS) {
-      for (const data of edit[kind] ?? [])
+      for (const data of edit[kind] ?? []) {
         rowsById.set(data.id, { id: data.id, kind, data, version, publishedAt });
+      }
     }
     for (const row of (edit.removedIds ?? []).flatMap((id) => rowsById.get(id) ?? [])) {
       rowsById.set(row.id, { ...row, data: null, version });

@@ -1,5 +1,7 @@
 import type { Attempt, Feedback, ItemState, MockResult } from '@konin-biyori/api-contract';
-import type { Account, ProgressRepository, Sequenced } from '@konin-biyori/backend';
+import type { ProgressRepository, Sequenced } from '@konin-biyori/backend';
+
+import type { createMemoryAuth } from './memoryAuth';
 
 /** One user's rows by id. Each map iterates in sequence order. */
 export function createUserRows() {
@@ -13,7 +15,7 @@ export function createUserRows() {
 export type UserRows = ReturnType<typeof createUserRows>;
 
 export function createMemoryProgress(
-  accounts: Map<string, Account>,
+  { accounts, userIdsByToken }: ReturnType<typeof createMemoryAuth>,
   getRows: (userId: string) => UserRows,
 ): ProgressRepository {
   let lastSequence = 0;
@@ -28,25 +30,33 @@ export function createMemoryProgress(
   }
 
   return {
-    async addAttempts(userId, rows) {
+    async addAttempts(tokenHash, rows) {
+      const userId = userIdsByToken.get(tokenHash);
+      if (!userId) return false;
       const { attempts } = getRows(userId);
-      for (const row of rows)
-        if (!attempts.has(row.id) && isAfterReset(userId, row.answeredAt))
+      for (const row of rows) {
+        if (!attempts.has(row.id) && isAfterReset(userId, row.answeredAt)) {
           storeRow(attempts, row.id, row);
+        }
+      }
+      return true;
     },
 
     async addMockResults(userId, rows) {
       const { mockResults } = getRows(userId);
-      for (const row of rows)
-        if (!mockResults.has(row.id) && isAfterReset(userId, row.submittedAt))
+      for (const row of rows) {
+        if (!mockResults.has(row.id) && isAfterReset(userId, row.submittedAt)) {
           storeRow(mockResults, row.id, row);
+        }
+      }
     },
 
     async updateItemStates(userId, itemIds, merge) {
       const { itemStates } = getRows(userId);
       const storedStates = itemIds.flatMap((itemId) => itemStates.get(itemId)?.row ?? []);
-      for (const state of merge(storedStates, getResetAt(userId)))
+      for (const state of merge(storedStates, getResetAt(userId))) {
         storeRow(itemStates, state.itemId, state);
+      }
     },
 
     async listChanges(userId, afterSequence, limit) {
@@ -66,15 +76,17 @@ export function createMemoryProgress(
       const account = accounts.get(userId);
       if (account && isAfterReset(userId, requestedAt)) account.resetAt = requestedAt;
       const { attempts, itemStates, mockResults } = getRows(userId);
-      for (const [id, { row }] of attempts)
+      for (const [id, { row }] of attempts) {
         if (!isAfterReset(userId, row.answeredAt)) attempts.delete(id);
-      for (const [id, { row }] of mockResults)
+      }
+      for (const [id, { row }] of mockResults) {
         if (!isAfterReset(userId, row.submittedAt)) mockResults.delete(id);
+      }
       for (const [id, { row }] of itemStates) {
         if (isAfterReset(userId, row.bookmarkUpdatedAt)) continue;
-        if (isAfterReset(userId, row.updatedAt))
+        if (isAfterReset(userId, row.updatedAt)) {
           Object.assign(row, { bookmarked: false, bookmarkUpdatedAt: null });
-        else itemStates.delete(id);
+        } else itemStates.delete(id);
       }
       return getResetAt(userId) ?? requestedAt;
     },

@@ -19,7 +19,7 @@ export function createMemoryRepositories(source: ContentSource) {
   const repositories: Repositories = {
     auth: auth.repository,
     content: content.repository,
-    progress: createMemoryProgress(auth.accounts, getUserRows),
+    progress: createMemoryProgress(auth, getUserRows),
     feedback: {
       async addFeedback(userId, message) {
         const { feedback } = getUserRows(userId);

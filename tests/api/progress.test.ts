@@ -57,6 +57,15 @@ describeContract((baseUrl) => {
     },
   );
 
+  test('refuses Attempts as soon as their token is revoked', async () => {
+    const user = await registerUser(baseUrl);
+    await user.send('POST /attempts', createAttempts(1));
+
+    await user.send('POST /auth/sign-out');
+
+    expect((await user.send('POST /attempts', createAttempts(1))).status).toBe(401);
+  });
+
   test('clamps a future Attempt to the present', async () => {
     const user = await registerUser(baseUrl);
 
@@ -181,8 +190,9 @@ describeContract((baseUrl) => {
     const user = await registerUser(baseUrl);
     let isWriting = true;
     const writers = range(8).map(async () => {
-      for (let batch = 0; batch < 20; batch += 1)
+      for (let batch = 0; batch < 20; batch += 1) {
         await user.send('POST /attempts', createAttempts(5));
+      }
     });
     void Promise.all(writers).finally(() => (isWriting = false));
 

@@ -122,3 +122,22 @@ test('the main screens have no serious accessibility finding', async ({ app, pag
 
   expect(findings).toEqual([]);
 });
+
+test('a long list keeps its position and renders no more rows while it is covered', async ({
+  app,
+  page,
+}) => {
+  await page.goto('/search');
+  await app.fillField('Search', 'の');
+  await expect(app.getText(/^\d{4} results$/)).toBeVisible();
+  const row = app.getByRole('button', /の/).nth(4);
+  await row.scrollIntoViewIfNeeded();
+  const position = await row.boundingBox();
+
+  await app.tap(row);
+  await app.tapButtons('Report a mistake', 'Back');
+  expect(await page.locator('[role=button]').count()).toBeLessThan(60);
+  await app.tapButtons('Back');
+
+  await expect.poll(() => row.boundingBox()).toEqual(position);
+});

@@ -167,8 +167,9 @@ export const STUDY_SCENES: Scene[] = [
       await app.tapButtons(t('words.reveal'));
       await capture('word-card-revealed');
       await app.tapButtons(t('words.dontKnow'));
-      for (let count = 1; count < 10; count += 1)
+      for (let count = 1; count < 10; count += 1) {
         await app.tapButtons(t('words.reveal'), t('words.know'));
+      }
       await capture('word-break');
       await app.tapButtons(
         t('common.keepGoing'),

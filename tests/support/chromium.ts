@@ -42,15 +42,17 @@ export async function seedBrowserStorage(
   { services, values, imageNames, state }: TestDevice,
 ): Promise<void> {
   await page.goto(`${services.apiUrl}/dev`);
-  for (const entries of chunk([...values], 100))
+  for (const entries of chunk([...values], 100)) {
     await putEntries(page, 'values', JSON.stringify(entries));
+  }
   await putEntries(
     page,
     'images',
     `${JSON.stringify([...imageNames])}.map((name) => [name, new Uint8Array([${PNG_BYTES.join()}])])`,
   );
-  if (state.token)
+  if (state.token) {
     await page.evaluate((token) => localStorage.setItem('konin-biyori-token', token), state.token);
+  }
 }
 
 export async function listSeriousViolations(page: Page): Promise<string[]> {

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { KeyValueStorage, Services } from '@/services/types';
 import { createStores, type Stores } from '@/store/createStores';
 
-import { createFakeBilling } from '../../dev/client/fakeBilling';
 import { PNG_BYTES } from './pngPixel';
+import { createFakeBilling } from '../../dev/client/fakeBilling';
 
 function createMemoryStorage(values: Map<string, string>): KeyValueStorage {
   return {

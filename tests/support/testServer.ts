@@ -31,8 +31,9 @@ export async function startServer(
   if (servesPreview) {
     app.register(fastifyStatic, { root: PREVIEW_DIRECTORY, maxAge: '1h', immutable: true });
     app.addHook('onRequest', async ({ headers, url }, reply) => {
-      if (headers.accept?.includes('text/html') && url !== '/dev')
+      if (headers.accept?.includes('text/html') && url !== '/dev') {
         await reply.sendFile('index.html');
+      }
     });
   }
   const url = await app.listen({ host: '127.0.0.1', port: 0 });

@@ -114,8 +114,9 @@ describe.each([0.3, 0.6, 0.9])(
       for (const itemId of [...dueIds, ...newIds]) {
         const previous = summary.answers.get(itemId);
         const answerCount = previous ? previous.correctCount + previous.wrongCount : 0;
-        if (previous && answerCount === 1)
+        if (previous && answerCount === 1) {
           gaps.push({ wasCorrect: previous.lastCorrect, dayCount: today - previous.answeredDay });
+        }
         // Each repetition removes a third of the remaining chance of a wrong answer.
         const isCorrect = getRandom() > (1 - firstCorrectRate) * (2 / 3) ** answerCount;
         applyRecords(summary, [

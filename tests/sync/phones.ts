@@ -37,8 +37,9 @@ export async function syncPhones(...phones: Stores[]): Promise<void> {
 export async function shareAccount(owner: Stores, ...others: Stores[]) {
   const credentials = createCredentials();
   const recoveryCode = await owner.account.linkAccount(credentials);
-  for (const { account } of others)
+  for (const { account } of others) {
     await account.completeSignIn(await account.requestSignIn(credentials), true);
+  }
   await syncPhones(owner, ...others);
   return { credentials, recoveryCode };
 }

@@ -1,4 +1,3 @@
-import DataLoader from 'dataloader';
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
@@ -11,24 +10,12 @@ function isLoginIdConflict(error: unknown): boolean {
   return cause instanceof DatabaseError && cause.constraint === 'users_login_id_key';
 }
 
-/** Looks up the tokens of concurrent requests in one query. It caches nothing, so revocation is immediate. */
-function createUserIdLoader(database: Database) {
-  const selectTokens = database
-    .select()
-    .from(tokens)
-    .where(sql`${tokens.hash} = ANY(${sql.placeholder('hashes')})`)
-    .prepare('select_tokens');
-  return new DataLoader(
-    async (hashes: readonly string[]) => {
-      const rows = await selectTokens.execute({ hashes });
-      return hashes.map((hash) => rows.find((row) => row.hash === hash)?.userId);
-    },
-    { cache: false, maxBatchSize: 100, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
-  );
-}
-
 export function createPostgresAuthRepository(database: Database): AuthRepository {
-  const userIdLoader = createUserIdLoader(database);
+  const selectToken = database
+    .select({ userId: tokens.userId })
+    .from(tokens)
+    .where(eq(tokens.hash, sql.placeholder('tokenHash')))
+    .prepare('select_token');
 
   return {
     createUser: (userId, tokenHash) =>
@@ -77,7 +64,10 @@ export function createPostgresAuthRepository(database: Database): AuthRepository
         .where(and(eq(users.id, id), eq(users.passwordHash, passwordHash ?? '')));
     },
 
-    findUserIdByToken: (tokenHash) => userIdLoader.load(tokenHash),
+    async findUserIdByToken(tokenHash) {
+      const [token] = await selectToken.execute({ tokenHash });
+      return token?.userId;
+    },
 
     addToken: ({ id, passwordHash }, tokenHash) =>
       database.transaction(async (transaction) => {

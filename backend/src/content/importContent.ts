@@ -90,8 +90,9 @@ export async function importContent(database: Database, source: ContentSource) {
     await applyPlan(transaction, plan);
 
     const isPublished = plan.writtenRows.length + plan.deletedRows.length > 0;
-    if (isPublished)
+    if (isPublished) {
       await transaction.execute(sql`INSERT INTO content_versions (note) VALUES ('content:import')`);
+    }
     return {
       writtenCount: plan.writtenRows.length,
       deletedCount: plan.deletedRows.length,

@@ -55,8 +55,9 @@ export function planImport(
     [...drafts.values()].filter(({ id }) => files.has(id) || !isUnedited(id)),
   );
   for (const row of retainedRows) {
-    for (const parent of listReferences(row).flatMap((id) => drafts.get(id) ?? []))
+    for (const parent of listReferences(row).flatMap((id) => drafts.get(id) ?? [])) {
       retainedRows.add(parent);
+    }
   }
   for (const row of drafts.values()) {
     if (!retainedRows.has(row)) plan.deletedRows.push(row);

@@ -32,9 +32,14 @@ export function createPostgresProgressRepository(database: Database): ProgressRe
   }
 
   return {
-    async addAttempts(userId, rows) {
-      const values = [userId, JSON.stringify(rows)];
-      await database.$client.query({ name: 'insert_attempts', text: INSERT_ATTEMPTS_SQL, values });
+    async addAttempts(tokenHash, rows) {
+      const values = [tokenHash, JSON.stringify(rows)];
+      const { rowCount } = await database.$client.query({
+        name: 'insert_attempts',
+        text: INSERT_ATTEMPTS_SQL,
+        values,
+      });
+      return rowCount === 1;
     },
 
     addMockResults: (userId, rows) =>
@@ -42,8 +47,9 @@ export function createPostgresProgressRepository(database: Database): ProgressRe
         const values = rows
           .filter(({ submittedAt }) => submittedAt > (resetAt ?? ''))
           .map((row) => ({ ...row, userId }));
-        if (values.length > 0)
+        if (values.length > 0) {
           await transaction.insert(mockResults).values(values).onConflictDoNothing();
+        }
       }),
 
     updateItemStates: (userId, itemIds, merge) =>

@@ -14,7 +14,8 @@ export type ProgressChanges = {
 
 /** Writes ignore duplicates, and rows that are not newer than the user's `resetAt`. */
 export type ProgressRepository = {
-  addAttempts: (userId: string, attempts: Attempt[]) => Promise<void>;
+  /** Adds the Attempts to the token's user. Returns false, and adds none, for an invalid token. */
+  addAttempts: (tokenHash: string, attempts: Attempt[]) => Promise<boolean>;
   addMockResults: (userId: string, mockResults: MockResult[]) => Promise<void>;
   /** Calls `merge` with the stored states of `itemIds` and stores its result, atomically. */
   updateItemStates: (

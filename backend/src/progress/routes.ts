@@ -14,6 +14,7 @@ import { createBatchSchema, parseBatch } from './batch';
 import { createProgressPage, PROGRESS_PAGE_SIZE } from './createProgressPage';
 import { mergeItemStates } from './mergeItemStates';
 import { clampAttempts, clampTimestamp } from './timestamps';
+import { createTokenError } from '../auth/requireUser';
 import type { RoutePlugin } from '../http/types';
 
 export const progressRoutes: RoutePlugin = (app, { repositories: { progress }, getNow }, done) => {
@@ -21,10 +22,17 @@ export const progressRoutes: RoutePlugin = (app, { repositories: { progress }, g
 
   app.post(
     '/attempts',
-    { schema: { body: z.object({ attempts: createBatchSchema(attemptSchema) }), response } },
-    async ({ userId, body }) => {
+    {
+      config: { verifiesToken: true },
+      schema: { body: z.object({ attempts: createBatchSchema(attemptSchema) }), response },
+    },
+    async ({ tokenHash, body }) => {
       const { validRows, receipt } = parseBatch(body.attempts, attemptSchema, 'id');
-      await progress.addAttempts(userId, clampAttempts(validRows, getNow()));
+      const isTokenValid = await progress.addAttempts(
+        tokenHash,
+        clampAttempts(validRows, getNow()),
+      );
+      if (!isTokenValid) throw createTokenError();
       return receipt;
     },
   );

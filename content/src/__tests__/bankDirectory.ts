@@ -38,7 +38,11 @@ export function writeBankFile(directory: string, name: string, content: string |
 export function createBankDirectory(files: Record<string, string | object>): string {
   const directory = mkdtempSync(path.join(tmpdir(), 'bank-'));
   onTestFinished(() => rmSync(directory, { recursive: true }));
-  for (const [name, content] of Object.entries({ 'subjects/mathematics.yaml': SUBJECT, ...files }))
+  for (const [name, content] of Object.entries({
+    'subjects/mathematics.yaml': SUBJECT,
+    ...files,
+  })) {
     writeBankFile(directory, name, content);
+  }
   return directory;
 }

@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit';
+
 import { type Bank, createFault, type Entry, type Fault } from '../load/types';
 import { DRAFTS_DIRECTORY } from '../paths';
 import { checkDistribution } from './checkDistribution';
@@ -8,7 +10,6 @@ import { checkQuestion } from './checkQuestion';
 import { checkReferences } from './checkReferences';
 import { checkTextbookPage } from './checkTextbookPage';
 import { checkWords } from './checkWords';
-import { groupBy } from 'es-toolkit';
 import { hasPassedReview, listReviewItems } from '../review/reviewItems';
 
 function checkReviews(bank: Bank): Fault[] {

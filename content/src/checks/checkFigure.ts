@@ -12,8 +12,9 @@ export function checkFigure(svg: string): string[] {
   const visibleSource = svg.replace(/<mask.*?<\/mask>|<!--.*?-->/gs, '');
   const colors = new Set([...visibleSource.matchAll(COLOR_PATTERN)].map(([, color = '']) => color));
   for (const color of colors) {
-    if (!ALLOWED_COLOR_PATTERN.test(color))
+    if (!ALLOWED_COLOR_PATTERN.test(color)) {
       messages.push(`colour must be black, received "${color}"`);
+    }
   }
   for (const character of listMissingGlyphs(visibleSource)) {
     messages.push(`character "${character}" is not in the bundled font`);

@@ -16,8 +16,9 @@ function createFingerprint(entry: Entry<Question>): Fingerprint {
     .normalize('NFKC')
     .replace(/[\s、。,]/g, '');
   const trigrams = new Set<string>();
-  for (let index = 0; index + 3 <= text.length; index += 1)
+  for (let index = 0; index + 3 <= text.length; index += 1) {
     trigrams.add(text.slice(index, index + 3));
+  }
   return { entry, trigrams };
 }
 

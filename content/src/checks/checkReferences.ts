@@ -1,6 +1,6 @@
 import { CONTENT_KINDS } from '@konin-biyori/api-contract';
-
 import { groupBy } from 'es-toolkit';
+
 import { listFiles } from '../load/files';
 import { type Bank, createFault, type Fault, type SourceLocation } from '../load/types';
 
@@ -35,8 +35,9 @@ export function checkReferences(bank: Bank): Fault[] {
     }
   }
   for (const entry of bank.passages) {
-    if (!usedPassageIds.has(entry.id))
+    if (!usedPassageIds.has(entry.id)) {
       faults.push(createFault(entry, 'no question uses this passage'));
+    }
   }
   for (const entry of bank.textbookPages) {
     const { practiceTopicId } = entry.row;

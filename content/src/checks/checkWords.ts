@@ -1,7 +1,7 @@
 import { findHeadwordRange, type Word } from '@konin-biyori/api-contract';
+import { groupBy } from 'es-toolkit';
 
 import { checkGlyphs } from './checkMarkup';
-import { groupBy } from 'es-toolkit';
 import { createFault, type Entry, type Fault } from '../load/types';
 
 const MAX_SHARED_OPENING_COUNT = 6;
@@ -27,8 +27,9 @@ function checkWord(word: Word): string[] {
   const messages = checkGlyphs(
     word.headword + word.meaning + word.example + word.exampleTranslation,
   );
-  if (!findHeadwordRange(word))
+  if (!findHeadwordRange(word)) {
     messages.push(`example must contain the headword "${word.headword}"`);
+  }
   return messages;
 }
 

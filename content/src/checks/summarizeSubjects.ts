@@ -1,5 +1,6 @@
-import { measureDistribution } from './checkDistribution';
 import { groupBy } from 'es-toolkit';
+
+import { measureDistribution } from './checkDistribution';
 import type { Bank } from '../load/types';
 import { getRecordFile, readRecords } from '../review/reviewRecords';
 

@@ -19,7 +19,8 @@ export function parseYamlList(text: string): SourceRecord[] {
 /** Parses YAML front matter, and adds the text after it as `body`. */
 export function parseFrontMatter(text: string): SourceRecord[] {
   const [, header, body = ''] = /^\s*--- *\n(.*?)\n--- *\n(.*)$/s.exec(text) ?? [];
-  if (header === undefined)
+  if (header === undefined) {
     throw new Error('the file must start with front matter between "---" lines');
+  }
   return [{ value: { ...(parseYaml(header) as object), body }, line: 1 }];
 }

@@ -59,8 +59,9 @@ export function recordAnswers(items: ReviewItem[], input: string): string[] {
     unansweredItems.delete(id);
     const position = CHOICE_LETTERS.indexOf(letter.normalize('NFKC').toUpperCase());
     const chosenIndex = getBlindOrder(item.question, item.hash)[position];
-    if (chosenIndex === undefined)
+    if (chosenIndex === undefined) {
       throw new Error(`letter must name a choice, received "${letter}" (id=${id})`);
+    }
     return {
       item,
       chosenIndex,

@@ -31,10 +31,12 @@ export type ApiClient = <Body>(
 ) => Promise<Body>;
 
 function convertToApiError(error: unknown, route: string): ApiError {
-  if (!isAxiosError(error))
+  if (!isAxiosError(error)) {
     return new ApiError('invalid_response', `${route} returned an unexpected body`);
-  if (!error.response || error.response.status < 300)
+  }
+  if (!error.response || error.response.status < 300) {
     return new ApiError('unreachable', `${route} failed: ${error.message}`);
+  }
   const { status, headers } = error.response;
   // An image request receives its problem body as bytes.
   const fallbackCode = status === 404 ? 'not_found' : 'invalid_response';

@@ -35,8 +35,9 @@ export function ReadFailureState({ header, onRetry }: { header?: ReactNode; onRe
 /** Stands in for a screen while its content is read from storage, and offers Retry if that fails. */
 export function PendingContent({ query }: { query: Pick<UseQueryResult, 'isError' | 'refetch'> }) {
   const { t } = useTranslation();
-  if (query.isError)
+  if (query.isError) {
     return <ReadFailureState header={<TopBar />} onRetry={() => void query.refetch()} />;
+  }
   return (
     <Screen header={<TopBar />}>
       <ScrollBody>

@@ -73,8 +73,9 @@ function correctFutureDates(plan: DailyPlan, { today, now }: PlanContext): Daily
 /** Opens the next day on a date after the last completion. A day that lost all its words is skipped. */
 function openNextDay(plan: DailyPlan, { days, today }: PlanContext): DailyPlan {
   const nextDay = days.find(({ dayIndex }) => !plan.completedDays.includes(dayIndex));
-  if (!nextDay || nextDay.dayIndex === plan.currentDay || today <= (plan.lastCompletedDate ?? ''))
+  if (!nextDay || nextDay.dayIndex === plan.currentDay || today <= (plan.lastCompletedDate ?? '')) {
     return plan;
+  }
   return { ...plan, currentDay: nextDay.dayIndex, openedDate: today };
 }
 

@@ -62,11 +62,12 @@ export function applyRecords(summary: ProgressSummary, records: ProgressRecord[]
   for (const record of records) {
     if (record.type === 'attempt') attempts.push(record);
     else if (record.type === 'mockResult') summary.mockResults.set(record.id, record);
-    else
+    else {
       summary.bookmarks.set(record.itemId, {
         bookmarked: record.bookmarked,
         updatedAt: record.time,
       });
+    }
   }
   for (const attempt of attempts.sort(compareAttempts)) applyAttempt(summary, attempt);
 }

@@ -14,16 +14,19 @@ export function listReviewEntries(
   const entries: ReviewEntry[] = [];
   function addEntry(itemId: string, time: number) {
     const location = catalog.locate(itemId);
-    if (location && canOpen(location.subject))
+    if (location && canOpen(location.subject)) {
       entries.push({ subject: location.subject, topic: location.topic, itemId, time });
+    }
   }
 
   if (listName === 'wrong') {
-    for (const [itemId, answer] of answers)
+    for (const [itemId, answer] of answers) {
       if (!answer.lastCorrect) addEntry(itemId, answer.answeredAt);
+    }
   } else {
-    for (const [itemId, bookmark] of bookmarks)
+    for (const [itemId, bookmark] of bookmarks) {
       if (bookmark.bookmarked) addEntry(itemId, bookmark.updatedAt);
+    }
   }
   return entries.sort((first, second) => second.time - first.time);
 }

@@ -17,8 +17,9 @@ export function calculateStreak(dailyCounts: DailyCounts, today: string) {
     longestDays = Math.max(longestDays, runLength);
     // After a move to an earlier time zone, the current run can end later than today.
     const runStart = day - runLength + 1;
-    if (day >= yesterday && runStart <= yesterday + 2)
+    if (day >= yesterday && runStart <= yesterday + 2) {
       currentDays = Math.max(currentDays, runLength);
+    }
   }
   return { currentDays, longestDays, totalDays: days.length };
 }

@@ -17,8 +17,8 @@ export class PersistedCollection<Value> {
     private readonly shouldStore: (value: Value) => boolean = () => true,
   ) {}
 
-  async load(): Promise<void> {
-    const keys = await this.writes.listKeys(this.keyPrefix);
+  async load(storedKeys: readonly string[]): Promise<void> {
+    const keys = storedKeys.filter((key) => key.startsWith(this.keyPrefix));
     await Promise.all(
       keys.map(async (key) => {
         const value = await readRecord(this.writes, key, this.schema);

@@ -147,8 +147,9 @@ export class ProgressJournal {
     const firstPart = Math.min(Math.floor(startIndex / RECORDS_PER_CHUNK), chunkCount);
     const chunkRange = { key: getChunkListKey(this.header), firstPart, partCount: chunkCount };
     const records = await readList(this.writes, chunkRange, progressRecordSchema);
-    if (generation !== this.generation || chunkCount !== this.header.chunkCount)
+    if (generation !== this.generation || chunkCount !== this.header.chunkCount) {
       return this.withRecords(startIndex, consume);
+    }
     return consume(
       records.concat(this.header.tail).slice(startIndex - firstPart * RECORDS_PER_CHUNK),
     );

@@ -42,16 +42,18 @@ export class WriteQueue {
         () => true,
         () => false,
       );
-      if (this.state.getState().hasFailed === isStored)
+      if (this.state.getState().hasFailed === isStored) {
         this.state.setState({ hasFailed: !isStored });
+      }
       return isStored;
     });
     return this.lastFlush;
   }
 
   async flushOrThrow(): Promise<void> {
-    if (!(await this.flush()))
+    if (!(await this.flush())) {
       throw new Error(`${this.pendingValues.size} value(s) could not be stored`);
+    }
   }
 
   private async drain(): Promise<void> {

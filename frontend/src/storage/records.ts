@@ -42,8 +42,9 @@ export function getPartKey(listKey: string, partIndex: number): string {
 
 function validateValue<Data>(key: string, value: unknown, schema: z.ZodType<Data>): Data {
   const result = schema.safeParse(value);
-  if (!result.success)
+  if (!result.success) {
     throw new Error(`stored value is invalid (key=${key}): ${formatIssues(result.error)}`);
+  }
   return result.data;
 }
 

@@ -92,8 +92,9 @@ export function createAccountStore(
     else clearStudyState(Infinity);
     // Nobody can reach the anonymous user's rows now, and the learner has merged or discarded them.
     const wasPulled = previous.lastSyncedAt !== null && previousToken?.userId === previous.userId;
-    if (previous.loginId === null && wasPulled)
+    if (previous.loginId === null && wasPulled) {
       api.resetProgress(previousToken.token).catch(logFailure);
+    }
   }
 
   return {

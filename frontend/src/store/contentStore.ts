@@ -23,8 +23,9 @@ export function createContentStore(context: SyncContext) {
   const getRelease = () => state.getState().content?.release ?? null;
 
   async function showRelease(release: ContentRelease | null): Promise<void> {
-    if (release && release !== getRelease())
+    if (release && release !== getRelease()) {
       state.setState({ content: { release, catalog: await release.readCatalog() } });
+    }
   }
 
   const load = async () => showRelease(await openRelease(keyValueStorage, getRelease()));

@@ -48,8 +48,9 @@ export function createStores(services: Services) {
     dailyPlans.plans.removeWhere(({ startedAt }) => startedAt <= time);
   }
 
-  for (const store of [progress.state, content.state, calendar])
+  for (const store of [progress.state, content.state, calendar]) {
     store.subscribe(() => dailyPlans.updatePlans());
+  }
 
   return {
     services,
@@ -67,18 +68,16 @@ export function createStores(services: Services) {
     calendar,
 
     async load(): Promise<void> {
-      const sources = [
-        preferences,
-        content,
-        journal,
-        outbox,
-        plan.cache,
-        quizzes.sessions,
-        mockExams.exams,
-      ];
-      await Promise.all(sources.map((source) => source.load()));
-      // The plans are judged against the content and the marks, so they load last.
-      await dailyPlans.plans.load();
+      const [storedKeys] = await Promise.all([
+        services.keyValueStorage.getAllKeys(),
+        preferences.load(),
+        content.load(),
+        journal.load(),
+        plan.cache.load(),
+      ]);
+      // The daily plans are judged against the content and the marks, so they load after those.
+      const collections = [outbox, quizzes.sessions, mockExams.exams, dailyPlans.plans];
+      await Promise.all(collections.map((collection) => collection.load(storedKeys)));
       dailyPlans.updatePlans();
     },
 

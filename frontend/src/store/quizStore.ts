@@ -31,8 +31,9 @@ export function createQuizStore({ writes, services }: SyncContext, progress: Pro
     grade: ReturnType<typeof gradeChoice>,
   ): void {
     sessions.update(sessionKey, (session) => {
-      if (session.itemIds[session.currentIndex] !== itemId || isCurrentAnswered(session))
+      if (session.itemIds[session.currentIndex] !== itemId || isCurrentAnswered(session)) {
         return session;
+      }
       progress.recordAttempt({ itemId, itemType: session.itemType, ...grade });
       return answerCurrent(session, choice, grade.isCorrect);
     });

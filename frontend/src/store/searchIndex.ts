@@ -23,8 +23,9 @@ async function buildIndex(release: ContentRelease): Promise<SearchEntry[]> {
     for (const slice of chunk(buckets, BUCKETS_PER_SLICE)) {
       // Each storage read also yields to the event loop.
       const rows = await Promise.all(slice.map(({ name }) => release.readBucket(kind, name)));
-      for (const row of rows.flat())
+      for (const row of rows.flat()) {
         entries.push({ id: row.id, kind, searchKey: createSearchKey(listSearchSegments(row)) });
+      }
     }
   }
   return entries;
@@ -51,8 +52,9 @@ export async function searchContent(
   for (const slice of chunk(index, ENTRIES_PER_SLICE)) {
     await yieldToEventLoop();
     for (const entry of slice) {
-      if (matchesTerms(entry.searchKey, terms))
+      if (matchesTerms(entry.searchKey, terms)) {
         matches.push({ entry, offset: entry.searchKey.indexOf(firstTerm) });
+      }
     }
   }
   return matches.sort((first, second) => first.offset - second.offset).map(({ entry }) => entry);

@@ -38,10 +38,12 @@ export async function pushRecords(
     assertCurrent();
     const namedIds = new Set([...acceptedIds, ...rejectedRows.map(({ id }) => id)]);
     const unnamedId = rows.map(getId).find((id) => !namedIds.has(id));
-    if (unnamedId)
+    if (unnamedId) {
       throw new ApiError('invalid_response', `the receipt does not name row ${unnamedId}`);
-    for (const { id, reason } of rejectedRows)
+    }
+    for (const { id, reason } of rejectedRows) {
       services.logWarning(`the server rejected row ${id}: ${reason}`);
+    }
   }
 
   const unpushedRecords = await journal.readRecords(journal.sync.pushedIndex);

@@ -80,8 +80,9 @@ function getOwnPath(element: LiteElement): string {
   );
   const right = left + width;
   const bottom = top + height;
-  if (getAttribute(element, 'fill') !== 'none')
+  if (getAttribute(element, 'fill') !== 'none') {
     return createRectanglePath(left, top, right, bottom);
+  }
   return [
     createRulePath(left, top, right, top),
     createRulePath(left, bottom, right, bottom),

@@ -65,8 +65,9 @@ function renderRuby(inline: Inline & { reading: string }, font: LineStyle, key: 
 function renderInline(inline: Inline, font: LineStyle, key: number) {
   const { fontSize, color } = font;
   if (inline.type === 'ruby') return renderRuby(inline, font, key);
-  if (inline.type === 'formula')
+  if (inline.type === 'formula') {
     return <Formula key={key} tex={inline.text} fontSize={fontSize} color={color} />;
+  }
   if (inline.type !== 'blank') return renderText(inline, font, key);
   return (
     <View key={key} style={[styles.blank, { borderColor: color, minWidth: fontSize * 2.6 }]}>

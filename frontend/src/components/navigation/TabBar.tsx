@@ -16,10 +16,12 @@ const TABS = [
 
 function TabBarMaterial() {
   const { colors, scheme } = useTheme();
-  if (Platform.OS !== 'ios')
+  if (Platform.OS !== 'ios') {
     return <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.raised }]} />;
-  if (isLiquidGlassAvailable())
+  }
+  if (isLiquidGlassAvailable()) {
     return <GlassView colorScheme={scheme} style={StyleSheet.absoluteFill} />;
+  }
   return <BlurView tint={scheme} style={StyleSheet.absoluteFill} />;
 }
 

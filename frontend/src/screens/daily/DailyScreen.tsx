@@ -46,8 +46,9 @@ function PlanCard({ plan, isFinished, markedCount, wordCount }: PlanCardProps) {
     const day = plan.currentDay;
     const openingDate = getNextOpeningDate(plan);
     if (isFinished) return [t('daily.finishedTitle'), t('daily.finishedMessage')];
-    if (openingDate)
+    if (openingDate) {
       return [t('daily.dayDone', { day }), t('daily.nextOpens', { date: formatDate(openingDate) })];
+    }
     return [t('daily.day', { day }), t('daily.marked', { markedCount, wordCount })];
   }
 
@@ -96,8 +97,9 @@ function DailyPlanOverview({ subject }: { subject: CatalogSubject }) {
   }
 
   function renderAction() {
-    if (isFinished)
+    if (isFinished) {
       return <Button label={t('daily.restart')} onPress={() => dailyPlans.restartPlan(subject)} />;
+    }
     if (!currentDay) return null;
     const isDone = markedCount === wordCount;
     const unfinishedKey = markedCount > 0 ? 'daily.resumeDay' : 'daily.startDay';

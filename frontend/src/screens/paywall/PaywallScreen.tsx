@@ -87,7 +87,7 @@ function PurchaseActions() {
 
   function renderNotice() {
     if (transaction.isError) return <OutcomeNotice message={t('plan.failed')} />;
-    if (isPending)
+    if (isPending) {
       return (
         <OutcomeNotice
           icon="timer"
@@ -96,7 +96,8 @@ function PurchaseActions() {
           message={t('plan.pendingMessage')}
         />
       );
-    if (transaction.data === 'none')
+    }
+    if (transaction.data === 'none') {
       return (
         <OutcomeNotice
           icon="info"
@@ -105,6 +106,7 @@ function PurchaseActions() {
           message={t('plan.noPurchasesMessage')}
         />
       );
+    }
     if (product || productQuery.isPending) return null;
     return <Notice title={t('plan.unavailableTitle')} message={t('plan.unavailableMessage')} />;
   }

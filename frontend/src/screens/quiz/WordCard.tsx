@@ -38,22 +38,23 @@ export function WordCard({ word, caption, isRevealed, onReveal, onMark }: WordCa
   const flipDegrees = useSharedValue(0);
 
   useEffect(() => {
-    if (isRevealed)
+    if (isRevealed) {
       flipDegrees.set(
         withSequence(
           withTiming(-80, { duration: 0 }),
           withTiming(0, { duration: durationMs.medium }),
         ),
       );
+    }
   }, [flipDegrees, isRevealed]);
 
   const swipe = Gesture.Pan()
     .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
     .onChange(({ translationX }) => dragX.set(translationX))
     .onEnd(({ translationX }, isCompleted) => {
-      if (isCompleted && Math.abs(translationX) > MARK_DRAG_DISTANCE)
+      if (isCompleted && Math.abs(translationX) > MARK_DRAG_DISTANCE) {
         scheduleOnRN(onMark, translationX > 0);
-      else dragX.set(withSpring(0));
+      } else dragX.set(withSpring(0));
     });
 
   const cardStyle = useAnimatedStyle(() => ({

@@ -35,7 +35,7 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }) 
       </StateMessage>
     );
   }
-  if (terms.length === 0)
+  if (terms.length === 0) {
     return (
       <StateMessage
         drawing="search"
@@ -43,7 +43,8 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }) 
         message={t('search.introMessage')}
       />
     );
-  if (!data?.term)
+  }
+  if (!data?.term) {
     return (
       <ScrollBody>
         {[1, 2, 3].map((row) => (
@@ -51,10 +52,11 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }) 
         ))}
       </ScrollBody>
     );
+  }
 
   const { term } = data;
   const entries = data.entries.filter(({ id }) => canOpenItem(id));
-  if (entries.length === 0)
+  if (entries.length === 0) {
     return (
       <StateMessage
         drawing="signpost"
@@ -62,6 +64,7 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }) 
         message={t('search.emptyMessage')}
       />
     );
+  }
   return (
     <ListBody
       key={`${term}/${entries.length}`}

@@ -26,7 +26,7 @@ export function PassRuleNotice({
   const gaps = missingSubjects.map(({ name }) => name);
   if (missingBasicScienceCount > 0) gaps.push(describeMissingSciences());
 
-  if (gaps.length === 0)
+  if (gaps.length === 0) {
     return (
       <OutcomeNotice
         icon="circle"
@@ -35,6 +35,7 @@ export function PassRuleNotice({
         message={t('selection.completeMessage')}
       />
     );
+  }
   return (
     <OutcomeNotice
       hue="amber"

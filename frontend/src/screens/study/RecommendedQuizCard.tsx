@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card, Column, Heading, RingMeter, Row, Text } from '@/components/ui';
 import { toDayNumber } from '@/domain/calendar';
-
 import { recommendQuiz } from '@/domain/recommendedQuiz';
 import { calculatePercent } from '@/domain/scores';
 import { useSubjectAccess } from '@/hooks/useContent';
@@ -66,18 +65,19 @@ export function RecommendedQuizCard() {
   const itemIds = [...dueIds, ...newIds];
 
   function describeQuiz(): string {
-    if (savedQuiz)
+    if (savedQuiz) {
       return t('quiz.resumeFrom.question', {
         position: savedQuiz.currentIndex + 1,
         total: savedQuiz.itemIds.length,
       });
+    }
     if (itemIds.length === 0) return t('study.nothingDue');
     return t('study.todayMix', { dueCount: dueIds.length, newCount: newIds.length });
   }
 
   function openRecommendedQuiz() {
     if (savedQuiz) openQuiz(savedQuiz);
-    else
+    else {
       startQuiz({
         source: 'recommended',
         scopeId: 'today',
@@ -85,6 +85,7 @@ export function RecommendedQuizCard() {
         itemIds,
         isShuffled: true,
       });
+    }
   }
 
   return (

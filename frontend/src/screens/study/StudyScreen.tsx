@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps, Column, Heading, Row, Screen } from '@/components/ui';
 import { CardSeparator, ListBody } from '@/components/ui/ListBody';
 import type { CatalogSubject } from '@/domain/catalog';
-
 import { useOrderedSubjects } from '@/hooks/useOrderedSubjects';
 import { MIN_TARGET_SIZE, space } from '@/theme';
 
