@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Markup } from '@/components/markup/Markup';
-import { Column, Icon, Row, Text, Touchable } from '@/components/ui';
+import { Column, Icon, Text, Touchable } from '@/components/ui';
 import { getFillColor, radius, space, useTheme } from '@/theme';
 
 /** Divides a choice such as `A：減税　B：財政政策`, so that it wraps between its parts. */
@@ -52,13 +52,13 @@ function Choice({ text, position, isChosen, markName, onPress }: ChoiceProps) {
           </Text>
         )}
       </View>
-      <Row isFlexible isWrapping style={styles.parts}>
+      <View style={styles.parts}>
         {text.split(COMBINATION_SEPARATOR).map((part, index) => (
           <View key={index} style={styles.part}>
             <Markup source={part} variant="choice" />
           </View>
         ))}
-      </Row>
+      </View>
       {/* The caption sits on the border, so that it never changes the choice's size. */}
       {caption && (
         <View style={[styles.caption, { backgroundColor: colors[mark.color] }]}>
@@ -116,7 +116,13 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.control,
   },
-  parts: { columnGap: space.xxl, rowGap: 0, alignItems: 'baseline' },
+  parts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.xxl,
+    alignItems: 'baseline',
+  },
   part: { flexShrink: 1, maxWidth: '100%' },
   badge: {
     width: 30,
