@@ -7,6 +7,7 @@ import { limitAsync } from 'es-toolkit';
 
 import { captureScene, type Variant } from './captureScene';
 import { listContentScenes } from './contentScenes';
+import { FAULT_SCENES } from './faultScenes';
 import { createDeviceValues } from './sceneDevices';
 import { SETTINGS_SCENES } from './settingsScenes';
 import { STUDY_SCENES } from './studyScenes';
@@ -58,7 +59,7 @@ void runCommand(async (args) => {
     if (values.variant && !values.variant.includes(name)) continue;
     const scenes = name.startsWith('content')
       ? listContentScenes(source.rows)
-      : [...STUDY_SCENES, ...SETTINGS_SCENES];
+      : [...STUDY_SCENES, ...SETTINGS_SCENES, ...FAULT_SCENES];
     const options = {
       browser,
       source,

@@ -4,7 +4,7 @@ import { createBankDirectory, createQuestionSource, QUESTION_FILE } from './bank
 import { checkBank } from '../checks/checkBank';
 import { loadBank } from '../load/loadBank';
 
-function listMessages(files: Record<string, string | object>): string {
+function describeFaults(files: Record<string, string | object>): string {
   return checkBank(loadBank([createBankDirectory(files)]))
     .map(({ message }) => message)
     .join('\n');
@@ -27,7 +27,9 @@ test.each([
   [{ id: 'algebra' }, 'id must be unique'],
   [{}, 'no passed review record'],
 ])('reports a question with %j', (overrides, expected) => {
-  expect(listMessages({ [QUESTION_FILE]: [createQuestionSource(overrides)] })).toContain(expected);
+  expect(describeFaults({ [QUESTION_FILE]: [createQuestionSource(overrides)] })).toContain(
+    expected,
+  );
 });
 
 test.each([
@@ -40,7 +42,7 @@ test.each([
     createQuestionSource({ id: `algebra-${index}`, choices, correctChoice: choices[1] }),
   );
 
-  expect(listMessages({ [QUESTION_FILE]: questions })).toContain(expected);
+  expect(describeFaults({ [QUESTION_FILE]: questions })).toContain(expected);
 });
 
 test('reports a figure that is not black', () => {
@@ -49,12 +51,12 @@ test('reports a figure that is not black', () => {
     'figures/mathematics/a.svg': '<svg viewBox="0 0 350 10"><rect fill="#fff"/></svg>',
   };
 
-  expect(listMessages(files)).toContain('colour must be black, received "#fff"');
+  expect(describeFaults(files)).toContain('colour must be black, received "#fff"');
 });
 
 test('reports an example that lacks its headword', () => {
   expect(
-    listMessages({ 'words/day-01.yaml': [createWordSource('dog', 'I have a cat.')] }),
+    describeFaults({ 'words/day-01.yaml': [createWordSource('dog', 'I have a cat.')] }),
   ).toContain('example must contain the headword "dog"');
 });
 
@@ -64,13 +66,13 @@ test('reports a reused sentence frame', () => {
     createWordSource('dog', 'I have a dog.'),
   ];
 
-  expect(listMessages({ 'words/day-01.yaml': words })).toContain('sentence frame "I have a _."');
+  expect(describeFaults({ 'words/day-01.yaml': words })).toContain('sentence frame "I have a _."');
 });
 
 test('reports a textbook page without a worked example', () => {
   const page = '---\nid: sums\nchapter: 式\ntitle: 和\n---\nポイント よくあるまちがい';
 
-  expect(listMessages({ 'textbooks/mathematics/01-sums.md': page })).toContain(
+  expect(describeFaults({ 'textbooks/mathematics/01-sums.md': page })).toContain(
     'body must have the part "例題"',
   );
 });
