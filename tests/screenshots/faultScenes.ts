@@ -32,7 +32,7 @@ export const FAULT_SCENES: Scene[] = [
     name: 'words-new',
     path: '/subject/english/words',
     device: 'new',
-    async steps({ app, t, capture }) {
+    async steps({ app, capture }) {
       await app.getByRole('searchbox').focus();
       await app.page.evaluate(`void (String.prototype.normalize = ${THROWING_FUNCTION})`);
       await app.page.keyboard.type('a');
