@@ -67,7 +67,9 @@ export function ReviewScreen() {
           onChange={setListName}
         />
       </Column>
-      {!isEmpty && (
+      {isEmpty ? (
+        <SavedReviews />
+      ) : (
         <Chips
           isScrolling
           label={t('review.subjectFilter')}
