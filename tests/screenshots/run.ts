@@ -77,4 +77,4 @@ void runCommand(async (args) => {
     if (findings.length > 0) process.exitCode = 1;
   }
   await browser.close();
-});
+}).then(() => process.exit());
