@@ -51,7 +51,6 @@ export function Figure({ name, alt }: { name: string; alt: string }) {
           contentFit="contain"
           cachePolicy="none"
           tintColor={colors.text}
-
           style={[styles.image, { aspectRatio }]}
         />
         <View style={styles.zoomIcon}>
