@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   answerQuestions,
@@ -73,12 +73,19 @@ test('shows a busy state while the product loads', async () => {
 });
 
 test('disables Buy during a purchase', async () => {
-  phone.device.services.billing.purchase = () => new Promise(jest.fn());
+  const { billing } = phone.device.services;
+  const { purchase } = billing;
+  let finishPurchase: (() => void) | undefined;
+  billing.purchase = () =>
+    new Promise<void>((resolve) => (finishPurchase = resolve)).then(purchase);
   launchApp('/paywall');
 
   await tapButtons('Buy');
 
   expect(await screen.findByRole('button', { name: 'Buy', busy: true })).toBeDisabled();
+  // A pending mutation holds a timer, which would keep Jest from exiting.
+  finishPurchase?.();
+  await waitFor(() => expect(screen.queryByRole('button', { busy: true })).toBeNull());
 });
 
 test('changes nothing after a cancelled purchase', async () => {
